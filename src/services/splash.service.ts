@@ -1,0 +1,4 @@
+export interface SplashService {
+  /** Fades out the launch screen. */
+  hideSplash(): Promise<void>;
+}

@@ -1,0 +1,2 @@
+/** Removes the listener that a subscription registered. */
+export type Unsubscribe = () => void;
