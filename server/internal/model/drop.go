@@ -1,0 +1,69 @@
+package model
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+)
+
+// DropKind decides how a drop is played.
+type DropKind string
+
+// The kinds of drop.
+const (
+	DropCollectible DropKind = "collectible"
+	DropQuiz        DropKind = "quiz"
+	DropShowcase    DropKind = "showcase"
+	DropMoment      DropKind = "moment"
+)
+
+// Drop is a position where a player earns coins once. It is active while DeactivatedAt is nil.
+type Drop struct {
+	ID             uuid.UUID
+	CampaignID     uuid.UUID
+	AssignedUserID *uuid.UUID
+	Kind           DropKind
+	Title          string
+	Lat            float64
+	Lng            float64
+	RadiusM        int
+	Coins          int
+	AssetKey       *string
+	OverlayKey     *string
+	DeactivatedAt  *time.Time
+	CreatedAt      time.Time
+}
+
+// QuestionType is the answer form of a quiz question.
+type QuestionType string
+
+// The answer forms.
+const (
+	QuestionImageChoice QuestionType = "image_choice"
+	QuestionHearts      QuestionType = "hearts"
+	QuestionStars       QuestionType = "stars"
+	QuestionSlider      QuestionType = "slider"
+)
+
+// RatingScaleMax is the highest answer to a hearts or stars question. The lowest is 1.
+const RatingScaleMax = 5
+
+// QuestionOption is one picture of an image choice. Its ID is random.
+type QuestionOption struct {
+	ID       string `json:"id"`
+	ImageKey string `json:"imageKey"`
+	Label    string `json:"label,omitempty"`
+}
+
+// QuizQuestion is one question of a quiz. It is scored if CorrectOptionID is set.
+type QuizQuestion struct {
+	ID              uuid.UUID
+	DropID          uuid.UUID
+	Position        int
+	Type            QuestionType
+	Prompt          string
+	Options         []QuestionOption `gorm:"serializer:json"`
+	CorrectOptionID *string
+	SliderMin       *int
+	SliderMax       *int
+}
