@@ -1,0 +1,17 @@
+/** The character count of sign-in, invitation and redemption codes. */
+export const CODE_LENGTH = 8;
+
+/** Splits a code into two groups for reading aloud: "7KQ4 M2XD". */
+export function formatCode(code: string): string {
+  const groupLength = CODE_LENGTH / 2;
+  return `${code.slice(0, groupLength)} ${code.slice(groupLength)}`.trim();
+}
+
+/** Converts typed text to Crockford base32: upper case, no separators, O as 0, I and L as 1. */
+export function normalizeCode(text: string): string {
+  return text
+    .toUpperCase()
+    .replace(/[^0-9A-Z]/g, '')
+    .replace(/O/g, '0')
+    .replace(/[IL]/g, '1');
+}

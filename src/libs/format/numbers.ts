@@ -1,0 +1,36 @@
+import { getNumberFormat } from './intlCache';
+
+const METERS_PER_KILOMETER = 1000;
+const BYTES_PER_KILOBYTE = 2 ** 10;
+const BYTES_PER_MEGABYTE = 2 ** 20;
+
+export function createNumberFormatters(deviceLocale: string) {
+  function formatNumber(value: number, maximumFractionDigits = 0): string {
+    return getNumberFormat(deviceLocale, { maximumFractionDigits }).format(
+      value,
+    );
+  }
+
+  /** Formats a fraction, rounding down so that an unmet goal never reads 100%. */
+  function formatPercent(fraction: number): string {
+    // The offset absorbs binary rounding: 0.29 * 100 is 28.999999999999996.
+    return `${formatNumber(Math.floor(fraction * 100 + 1e-9))}%`;
+  }
+
+  function formatDistance(meters: number): string {
+    if (Math.round(meters) < METERS_PER_KILOMETER) {
+      return `${formatNumber(meters)} m`;
+    }
+    const kilometers = meters / METERS_PER_KILOMETER;
+    return `${formatNumber(kilometers, kilometers < 100 ? 1 : 0)} km`;
+  }
+
+  function formatBytes(byteCount: number): string {
+    const kilobytes = Math.ceil(byteCount / BYTES_PER_KILOBYTE);
+    return kilobytes < 1000
+      ? `${formatNumber(kilobytes)} KB`
+      : `${formatNumber(byteCount / BYTES_PER_MEGABYTE, 1)} MB`;
+  }
+
+  return { formatNumber, formatPercent, formatDistance, formatBytes };
+}
