@@ -10,7 +10,7 @@ function createDirectoryPattern(directoryName) {
 
 module.exports = mergeConfig(defaultConfig, {
   resolver: {
-    assetExts: [...defaultConfig.resolver.assetExts, 'glb'],
+    assetExts: [...defaultConfig.resolver.assetExts, 'glb', 'hdr'],
     blockList: [
       defaultConfig.resolver.blockList,
       ...['server', 'e2e'].map(createDirectoryPattern),
