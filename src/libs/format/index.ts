@@ -1,2 +1,3 @@
 export * from './codes';
+export { getWholePercent } from './numbers';
 export * from './useFormat';

@@ -4,6 +4,12 @@ const METERS_PER_KILOMETER = 1000;
 const BYTES_PER_KILOBYTE = 2 ** 10;
 const BYTES_PER_MEGABYTE = 2 ** 20;
 
+/** Converts a fraction to a percentage, rounding down so that an unmet goal never reads 100%. */
+export function getWholePercent(fraction: number): number {
+  // The offset absorbs binary rounding: 0.29 * 100 is 28.999999999999996.
+  return Math.floor(fraction * 100 + 1e-9);
+}
+
 export function createNumberFormatters(deviceLocale: string) {
   function formatNumber(value: number, maximumFractionDigits = 0): string {
     return getNumberFormat(deviceLocale, { maximumFractionDigits }).format(
@@ -11,10 +17,8 @@ export function createNumberFormatters(deviceLocale: string) {
     );
   }
 
-  /** Formats a fraction, rounding down so that an unmet goal never reads 100%. */
   function formatPercent(fraction: number): string {
-    // The offset absorbs binary rounding: 0.29 * 100 is 28.999999999999996.
-    return `${formatNumber(Math.floor(fraction * 100 + 1e-9))}%`;
+    return `${formatNumber(getWholePercent(fraction))}%`;
   }
 
   function formatDistance(meters: number): string {

@@ -1,0 +1,16 @@
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { useTheme } from '../libs/theme';
+import { LOGO_PATH } from './artwork/shapes';
+
+/** The brand mark: a map pin with a four-point star cut out. */
+export function Logo({ size = 26 }: { size?: number }) {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Svg width={size} height={size} viewBox="0 0 48 48">
+        <Path d={LOGO_PATH} fill={colors.accent} fillRule="evenodd" />
+      </Svg>
+    </View>
+  );
+}
