@@ -70,6 +70,23 @@ export const fixedColors = {
   coinStar: '#FFF3D1',
 };
 
+/** Illustration colors that hold on both backgrounds. */
+export const illustrationColors = {
+  paper: '#FFF1DB',
+  paperShade: '#F2D5A7',
+  slate: '#565A6B',
+  slateShade: '#3E4150',
+  mist: '#AEB4C8',
+  orange: '#FF9500',
+  orangeShade: '#E07B0C',
+  yellow: '#FFC233',
+  green: '#30C060',
+  blue: dropKindColors.quiz,
+  purple: dropKindColors.showcase,
+  pink: dropKindColors.moment,
+  ink: '#1A1A1A',
+};
+
 /** Gradient stops and silhouette color of drawn covers and picture fallbacks. */
 export const artworkGradients = [
   { light: '#FFB340', dark: '#E2502B', shade: '#5A1708' },
@@ -78,7 +95,7 @@ export const artworkGradients = [
   { light: '#FF8FA3', dark: '#B0307A', shade: '#420C35' },
   { light: '#62C2FF', dark: '#1F5CC4', shade: '#0A2152' },
   { light: '#C79BFF', dark: '#6A35C9', shade: '#250E52' },
-];
+] as const;
 
 /** Appends an alpha channel to a `#RRGGBB` color; `opacity` is in the range 0–1. */
 export function applyOpacity(color: string, opacity: number): string {

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { spacing } from '../libs/theme';
+import { Button, type ButtonProps } from './Button';
+import { Illustration, type IllustrationName } from './Illustration';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  illustration: IllustrationName;
+  title: string;
+  message?: string;
+  action?: ButtonProps;
+  secondaryAction?: ButtonProps;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** An illustration, an explanation and the next step, centered in the available space. */
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  action,
+  secondaryAction,
+  style,
+  children,
+}: EmptyStateProps) {
+  return (
+    <View style={[styles.container, style]}>
+      <Illustration name={illustration} />
+      <View style={styles.column}>
+        <Text role="heading" variant="heading" align="center">
+          {title}
+        </Text>
+        {message ? (
+          <Text variant="subhead" color="textSecondary" align="center">
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+      {(action || secondaryAction) && (
+        <View style={styles.actions}>
+          {action && <Button {...action} />}
+          {secondaryAction && <Button variant="text" {...secondaryAction} />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.screen,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xl,
+  },
+  column: { width: '100%', maxWidth: 300, gap: spacing.sm },
+  actions: { minWidth: 200, maxWidth: '100%', gap: spacing.xs },
+});

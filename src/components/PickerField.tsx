@@ -1,0 +1,54 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../libs/theme';
+import { Field, type FieldProps } from './Field';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { useInputFrameStyle } from './useInputFrameStyle';
+
+interface PickerFieldProps extends FieldProps {
+  value?: string;
+  placeholder?: string;
+  icon?: IconName;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+/** A field that shows its value as text and opens a picker when pressed. */
+export function PickerField({
+  value,
+  placeholder,
+  icon,
+  disabled,
+  onPress,
+  ...fieldProps
+}: PickerFieldProps) {
+  const frameStyle = useInputFrameStyle(Boolean(fieldProps.error));
+  const text = value || placeholder;
+
+  return (
+    <Field {...fieldProps}>
+      <Touchable
+        aria-label={text ? `${fieldProps.label}: ${text}` : fieldProps.label}
+        disabled={disabled}
+        onPress={() => onPress()}
+        style={frameStyle}
+      >
+        {icon && <Icon name={icon} size={20} color="textSecondary" />}
+        <Text
+          color={value && !disabled ? 'text' : 'textSecondary'}
+          style={styles.value}
+        >
+          {text}
+        </Text>
+        {!disabled && (
+          <Icon name="chevron-down" size={18} color="textSecondary" />
+        )}
+      </Touchable>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { flex: 1, paddingVertical: spacing.sm },
+});
