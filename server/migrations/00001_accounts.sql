@@ -46,5 +46,38 @@ CREATE TABLE organizer_applications (
     decided_at        timestamptz
 );
 
+CREATE TABLE sign_in_challenges (
+    token_hash       bytea PRIMARY KEY,
+    code_hash        bytea NOT NULL,
+    email            text NOT NULL,
+    locale           text NOT NULL CHECK (locale IN ('en', 'pt')),
+    wrong_code_count integer NOT NULL,
+    expires_at       timestamptz NOT NULL
+);
+CREATE INDEX ON sign_in_challenges (email);
+
+CREATE TABLE sign_in_nonces (
+    nonce_hash bytea PRIMARY KEY,
+    expires_at timestamptz NOT NULL
+);
+
+-- A row without a user belongs to a deleted account and waits to be revoked with Apple.
+CREATE TABLE apple_grants (
+    id                      uuid PRIMARY KEY,
+    user_id                 uuid REFERENCES users ON DELETE SET NULL,
+    client_id               text NOT NULL,
+    encrypted_refresh_token bytea NOT NULL,
+    UNIQUE (user_id, client_id)
+);
+
+-- Unlogged, so that a stadium counting on one row does not wait for a disk flush per request.
+-- A crash of PostgreSQL only resets the counters.
+CREATE UNLOGGED TABLE rate_limits (
+    key_hash   bytea PRIMARY KEY,
+    use_count  integer NOT NULL,
+    expires_at timestamptz NOT NULL
+);
+
 -- +goose Down
-DROP TABLE organizer_applications, sessions, identities, users;
+DROP TABLE rate_limits, apple_grants, sign_in_nonces, sign_in_challenges, organizer_applications,
+    sessions, identities, users;

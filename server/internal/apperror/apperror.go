@@ -47,6 +47,8 @@ type Error struct {
 	// Detail is technical English that names the parameters and values.
 	Detail string
 	Fields []FieldError
+	// Values are names that the app's message can quote, such as missing columns.
+	Values []string
 	// Result is the outcome of the original action, for KindDuplicate.
 	Result any
 	// RetryAfter is the time until the limit resets, for KindRateLimited.
@@ -69,6 +71,13 @@ func (e *Error) WithField(field, code string) *Error {
 	extended := *e
 	extended.Fields = append([]FieldError{}, e.Fields...)
 	extended.Fields = append(extended.Fields, FieldError{Field: field, Code: code})
+	return &extended
+}
+
+// WithValues returns a copy of the error with names that the app's message can quote.
+func (e *Error) WithValues(values ...string) *Error {
+	extended := *e
+	extended.Values = values
 	return &extended
 }
 

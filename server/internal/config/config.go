@@ -8,6 +8,7 @@ import (
 	"log/slog"
 	"reflect"
 	"strings"
+	"time"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -51,6 +52,8 @@ type SMTP struct {
 	Password string `env:"SMTP_PASSWORD"`
 	TLS      string `env:"SMTP_TLS" envDefault:"starttls"`
 	From     string `env:"MAIL_FROM,notEmpty"`
+	// Timeout bounds each step of the SMTP dialogue.
+	Timeout time.Duration `env:"SMTP_TIMEOUT" envDefault:"8s"`
 }
 
 // Google configures Google sign-in, which is off when ClientIDs is empty.
@@ -58,12 +61,13 @@ type Google struct {
 	ClientIDs []string `env:"GOOGLE_CLIENT_IDS"`
 }
 
-// Apple configures Sign in with Apple, which is off when ClientID is empty.
+// Apple configures Sign in with Apple, which is off when ClientIDs is empty.
 type Apple struct {
-	ClientID   string `env:"APPLE_CLIENT_ID"`
-	TeamID     string `env:"APPLE_TEAM_ID"`
-	KeyID      string `env:"APPLE_KEY_ID"`
-	PrivateKey string `env:"APPLE_PRIVATE_KEY"`
+	// ClientIDs are the iOS bundle ID and the Services ID that Android uses.
+	ClientIDs  []string `env:"APPLE_CLIENT_IDS"`
+	TeamID     string   `env:"APPLE_TEAM_ID"`
+	KeyID      string   `env:"APPLE_KEY_ID"`
+	PrivateKey string   `env:"APPLE_PRIVATE_KEY"`
 }
 
 // Apps describes the published apps, for the landing page and the .well-known files.

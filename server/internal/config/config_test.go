@@ -61,7 +61,7 @@ func TestLoadNamesAnInvalidVariable(t *testing.T) {
 		"SMTP_TLS":                 "true",
 		"SMTP_USERNAME":            "without-password",
 		"MAIL_FROM":                "Perambo",
-		"APPLE_CLIENT_ID":          "without.the.key",
+		"APPLE_CLIENT_IDS":         "without.the.key",
 		"APP_STORE_URL":            "javascript:alert(1)",
 	} {
 		environment := newMinimalEnvironment()

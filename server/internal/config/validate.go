@@ -21,7 +21,7 @@ const (
 
 func (c *Config) normalize() error {
 	c.PublicURL = strings.TrimRight(c.PublicURL, "/")
-	for _, list := range [][]string{c.TrustedProxies, c.Google.ClientIDs, c.Apps.IOSAppIDs, c.Apps.AndroidCertFingerprints} {
+	for _, list := range [][]string{c.TrustedProxies, c.Google.ClientIDs, c.Apple.ClientIDs, c.Apps.IOSAppIDs, c.Apps.AndroidCertFingerprints} {
 		for index, item := range list {
 			list[index] = strings.TrimSpace(item)
 		}
@@ -64,6 +64,7 @@ func (d Database) validate() error {
 func (s SMTP) validate() error {
 	_, addressError := mail.ParseAddress(s.From)
 	return errors.Join(
+		check(s.Timeout > 0, "SMTP_TIMEOUT must be positive, got %s", s.Timeout),
 		check(s.Port != 0, "SMTP_PORT must not be 0"),
 		check(slices.Contains([]string{TLSStartTLS, TLSImplicit, TLSNone}, s.TLS),
 			"SMTP_TLS must be starttls, implicit or none, got %q", s.TLS),
@@ -73,9 +74,9 @@ func (s SMTP) validate() error {
 }
 
 func (a Apple) validate() error {
-	isComplete := !slices.Contains([]string{a.ClientID, a.TeamID, a.KeyID, a.PrivateKey}, "")
-	return check(a == Apple{} || isComplete,
-		"APPLE_CLIENT_ID, APPLE_TEAM_ID, APPLE_KEY_ID and APPLE_PRIVATE_KEY must be set together")
+	values := []string{strings.Join(a.ClientIDs, ""), a.TeamID, a.KeyID, a.PrivateKey}
+	return check(strings.Join(values, "") == "" || !slices.Contains(values, ""),
+		"APPLE_CLIENT_IDS, APPLE_TEAM_ID, APPLE_KEY_ID and APPLE_PRIVATE_KEY must be set together")
 }
 
 func check(isValid bool, format string, args ...any) error {

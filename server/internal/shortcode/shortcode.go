@@ -33,9 +33,9 @@ func Normalize(input string) (string, bool) {
 	return code, true
 }
 
-// Format splits a normalized code into two groups for display, as in "7K3M-9QXA".
+// Format splits a normalized code into two groups for display, as in "7K3M 9QXA".
 func Format(code string) string {
-	return code[:Length/2] + "-" + code[Length/2:]
+	return code[:Length/2] + " " + code[Length/2:]
 }
 
 func normalizeCharacter(character rune) rune {

@@ -1,0 +1,96 @@
+// Package jobs runs periodic work inside the server process.
+package jobs
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"runtime/debug"
+	"time"
+
+	"github.com/go-co-op/gocron/v2"
+	"gorm.io/gorm"
+
+	"perambo.app/server/internal/database"
+	"perambo.app/server/internal/metrics"
+)
+
+const (
+	runTimeout = 5 * time.Minute
+	// Each running job takes two pooled connections: one for its lock and one for its work. More than
+	// one may run, so that a hanging bucket does not hold up refunds.
+	maxConcurrentJobs = 2
+)
+
+// Job is periodic work. Run must be idempotent: it runs at start-up and after every Interval on
+// every instance, though never on two at once, and a failure is retried by the next run.
+type Job struct {
+	Name     string
+	Interval time.Duration
+	Run      func(ctx context.Context) error
+}
+
+// Runner runs jobs under PostgreSQL advisory locks.
+type Runner struct {
+	db      *gorm.DB
+	logger  *slog.Logger
+	metrics *metrics.Metrics
+}
+
+// NewRunner returns a Runner that logs and counts the outcome of scheduled runs.
+func NewRunner(db *gorm.DB, logger *slog.Logger, metrics *metrics.Metrics) *Runner {
+	return &Runner{db: db, logger: logger, metrics: metrics}
+}
+
+// Schedule runs jobs until ctx is cancelled, then waits for the running ones to return.
+func (r *Runner) Schedule(ctx context.Context, jobs []Job) error {
+	scheduler, err := gocron.NewScheduler(gocron.WithLimitConcurrentJobs(maxConcurrentJobs, gocron.LimitModeWait))
+	if err != nil {
+		return fmt.Errorf("create scheduler: %w", err)
+	}
+	for _, job := range jobs {
+		_, err := scheduler.NewJob(
+			gocron.DurationJob(job.Interval),
+			gocron.NewTask(func() { r.runAndReport(ctx, job) }),
+			gocron.WithSingletonMode(gocron.LimitModeReschedule),
+			gocron.WithStartAt(gocron.WithStartImmediately()),
+		)
+		if err != nil {
+			return fmt.Errorf("schedule job %s: %w", job.Name, err)
+		}
+	}
+	scheduler.Start()
+	<-ctx.Done()
+	return scheduler.Shutdown()
+}
+
+// RunOnce runs job now, unless another instance is running it. A panic becomes an error.
+func (r *Runner) RunOnce(ctx context.Context, job Job) (err error) {
+	defer func() {
+		if recovered := recover(); recovered != nil {
+			err = fmt.Errorf("panic: %v\n%s", recovered, debug.Stack())
+		}
+	}()
+	ctx, cancel := context.WithTimeout(ctx, runTimeout)
+	defer cancel()
+
+	// The transaction only holds the lock, which PostgreSQL releases even if this process dies.
+	return r.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		isAcquired, err := database.TryLock(tx, "job:"+job.Name)
+		if err != nil || !isAcquired {
+			return err
+		}
+		return job.Run(ctx)
+	})
+}
+
+func (r *Runner) runAndReport(ctx context.Context, job Job) {
+	err := r.RunOnce(ctx, job)
+	if ctx.Err() != nil {
+		return
+	}
+	r.metrics.CountJobRun(job.Name, err)
+	if err != nil {
+		r.logger.Error("job failed", "job", job.Name, "error", err)
+	}
+}
