@@ -19,6 +19,9 @@ CREATE TABLE campaigns (
     radius_km           double precision NOT NULL CHECK (radius_km > 0),
     area_name           text NOT NULL,
     is_demo             boolean NOT NULL,
+    -- Totals of the active drops, stored so that reading a campaign does not scan its drops.
+    active_drop_count   integer NOT NULL DEFAULT 0,
+    total_coins         integer NOT NULL DEFAULT 0,
     published_at        timestamptz,
     ended_at            timestamptz,
     created_at          timestamptz NOT NULL,

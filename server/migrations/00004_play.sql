@@ -79,12 +79,14 @@ CREATE TABLE referrals (
 );
 CREATE INDEX ON referrals (inviter_id, campaign_id);
 CREATE INDEX ON referrals (campaign_id);
+CREATE UNIQUE INDEX ON referrals (moment_photo_key) WHERE moment_photo_key IS NOT NULL;
 
 -- A keyed hash of each mailbox that joined, kept until the prizes close, so that an alias
 -- or a re-created account pays no second referral.
 CREATE TABLE referral_hashes (
     campaign_id  uuid NOT NULL REFERENCES campaigns,
     mailbox_hash bytea NOT NULL,
+    created_at   timestamptz NOT NULL,
     PRIMARY KEY (campaign_id, mailbox_hash)
 );
 

@@ -29,7 +29,7 @@ const (
 	CampaignEnded CampaignStatus = "ended"
 )
 
-// Campaign is a hunt within a circular area.
+// Campaign is a hunt within a circular area. TotalCoins sums the active drops, except moments.
 type Campaign struct {
 	ID                 uuid.UUID
 	OwnerID            uuid.UUID
@@ -49,6 +49,8 @@ type Campaign struct {
 	RadiusKm           float64
 	AreaName           string
 	IsDemo             bool
+	ActiveDropCount    int
+	TotalCoins         int
 	PublishedAt        *time.Time
 	EndedAt            *time.Time
 	CreatedAt          time.Time
@@ -83,4 +85,9 @@ func (c Campaign) StatusAt(now time.Time) CampaignStatus {
 // An owner whose organizer role was revoked may not.
 func (c Campaign) IsManagedBy(user User) bool {
 	return user.Role == RoleAdmin || (user.Role == RoleOrganizer && user.ID == c.OwnerID)
+}
+
+// IsVisibleTo reports whether viewer, who is nil if anonymous, may know of the campaign.
+func (c Campaign) IsVisibleTo(viewer *User) bool {
+	return c.PublishedAt != nil || (viewer != nil && c.IsManagedBy(*viewer))
 }

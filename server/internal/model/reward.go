@@ -46,3 +46,12 @@ type Redemption struct {
 	FulfilledAt    *time.Time
 	FulfilledBy    *uuid.UUID
 }
+
+// StatusAt returns the status at the given time. A pending redemption reads as expired from its
+// expiry on, also while its refund is still due.
+func (r Redemption) StatusAt(now time.Time) RedemptionStatus {
+	if r.Status == RedemptionPending && !now.Before(r.ExpiresAt) {
+		return RedemptionExpired
+	}
+	return r.Status
+}
