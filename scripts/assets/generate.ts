@@ -1,0 +1,13 @@
+import { writeAppIcons } from './appIcons';
+import { writeLightingEnvironment } from './lightingEnvironment';
+import { writeLogo } from './logo';
+import { writeModelImages } from './modelImages';
+import { writeModels } from './models';
+import { writePins } from './pins';
+
+await writeLogo();
+await writePins();
+await writeAppIcons();
+await writeModels();
+await writeModelImages();
+await writeLightingEnvironment();
