@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.md,
   },
   // A long title takes the mirrored width before it truncates.
   left: { flexShrink: 1000, minWidth: sizes.touchTarget },

@@ -39,7 +39,7 @@ const lightPalette: Palette = {
   accentSoft: '#FFF3E0',
   success: '#0F6130',
   successSoft: '#EAF8EE',
-  danger: '#A81C14',
+  danger: '#A61B14',
   dangerSoft: '#FFF3F2',
   backdrop: 'rgba(0, 0, 0, 0.48)',
 };

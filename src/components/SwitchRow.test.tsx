@@ -1,0 +1,16 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { SwitchRow } from './SwitchRow';
+import { renderComponent } from './testing/renderComponent';
+
+it('reports the opposite value when pressed', () => {
+  const onChange = jest.fn();
+  renderComponent(
+    <SwitchRow title="Light mode" value={false} onChange={onChange} />,
+  );
+
+  fireEvent.press(
+    screen.getByRole('switch', { name: 'Light mode', checked: false }),
+  );
+
+  expect(onChange).toHaveBeenCalledWith(true);
+});
