@@ -4,8 +4,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { radii, spacing, useTheme } from '../libs/theme';
 import { Banner } from './Banner';
 import { Button } from './Button';
+import { MessageBlock } from './MessageBlock';
 import { ModalFrame } from './ModalFrame';
-import { Text } from './Text';
 
 interface ConfirmDialogProps {
   visible: boolean;
@@ -58,14 +58,7 @@ export function ConfirmDialog({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
-          <Text role="heading" variant="heading" align="center">
-            {title}
-          </Text>
-          {message ? (
-            <Text variant="subhead" color="textSecondary" align="center">
-              {message}
-            </Text>
-          ) : null}
+          <MessageBlock title={title} message={message} />
           {children}
           {error ? <Banner tone="danger" message={error} /> : null}
           <View style={styles.actions}>

@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { spacing } from '../libs/theme';
 import { Button, type ButtonProps } from './Button';
 import { Illustration, type IllustrationName } from './Illustration';
-import { Text } from './Text';
+import { MessageBlock } from './MessageBlock';
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -28,16 +28,7 @@ export function EmptyState({
   return (
     <View style={[styles.container, style]}>
       <Illustration name={illustration} />
-      <View style={styles.column}>
-        <Text role="heading" variant="heading" align="center">
-          {title}
-        </Text>
-        {message ? (
-          <Text variant="subhead" color="textSecondary" align="center">
-            {message}
-          </Text>
-        ) : null}
-      </View>
+      <MessageBlock title={title} message={message} />
       {children}
       {(action || secondaryAction) && (
         <View style={styles.actions}>
@@ -58,6 +49,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xl,
   },
-  column: { width: '100%', maxWidth: 300, gap: spacing.sm },
   actions: { minWidth: 200, maxWidth: '100%', gap: spacing.xs },
 });

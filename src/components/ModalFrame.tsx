@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
-  Pressable,
   StyleSheet,
+  View,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -54,10 +54,10 @@ export function ModalFrame({
           style,
         ]}
       >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onDismiss}
+        {/* A responder rather than a button keeps the backdrop out of the focus order. */}
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onDismiss}
           style={StyleSheet.absoluteFill}
         />
         {children}

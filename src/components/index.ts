@@ -21,6 +21,7 @@ export * from './InfoRow';
 export * from './ListGroup';
 export * from './ListRow';
 export * from './Logo';
+export * from './MessageBlock';
 export * from './PickerField';
 export * from './ProgressBar';
 export * from './QrCode';
