@@ -1,0 +1,74 @@
+package media
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"gorm.io/gorm"
+)
+
+const (
+	// unusedRetention is how long an upload may wait for the form that refers to it to be saved.
+	unusedRetention = 24 * time.Hour
+	purgeBatchSize  = 100
+)
+
+// A row is locked while its object is deleted, and ResolveURL waits for that lock.
+const (
+	selectOwnerlessPhotos = `
+		SELECT key FROM media WHERE owner_id IS NULL AND purpose = 'moment'
+		LIMIT @limit FOR UPDATE SKIP LOCKED`
+
+	selectUnusedUploads = `
+		SELECT key FROM media
+		WHERE (created_at < @cutoff OR owner_id IS NULL) AND NOT starts_with(key, @bundledPrefix)
+		  AND NOT EXISTS (SELECT FROM campaigns WHERE cover_image_key = key)
+		  AND NOT EXISTS (SELECT FROM drops WHERE asset_key = key)
+		  AND NOT EXISTS (SELECT FROM drops WHERE overlay_key = key)
+		  AND NOT EXISTS (SELECT FROM rewards WHERE image_key = key)
+		  AND NOT EXISTS (SELECT FROM referrals WHERE moment_photo_key = key)
+		  AND NOT EXISTS (
+			SELECT FROM (
+				SELECT jsonb_path_query(options, '$[*].imageKey') #>> '{}' AS image_key FROM quiz_questions
+			) AS options WHERE image_key = key)
+		LIMIT @limit FOR UPDATE OF media SKIP LOCKED`
+)
+
+// PurgeOwnerlessPhotos deletes the moment photos of deleted accounts.
+func (s *Service) PurgeOwnerlessPhotos(ctx context.Context) error {
+	return s.purge(ctx, selectOwnerlessPhotos, map[string]any{"limit": purgeBatchSize})
+}
+
+// PurgeUnused deletes the uploads that nothing refers to, once they are older than unusedRetention
+// or have no owner.
+func (s *Service) PurgeUnused(ctx context.Context) error {
+	return s.purge(ctx, selectUnusedUploads, map[string]any{
+		"cutoff": s.clock.Now().Add(-unusedRetention), "bundledPrefix": bundledKeyPrefix, "limit": purgeBatchSize,
+	})
+}
+
+// purge deletes the objects and then the rows that query selects, a batch per transaction. A bucket
+// failure keeps the rows, so the next run retries them.
+func (s *Service) purge(ctx context.Context, query string, arguments map[string]any) error {
+	for {
+		var keys []string
+		err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+			if err := tx.Raw(query, arguments).Scan(&keys).Error; err != nil {
+				return err
+			}
+			for _, key := range keys {
+				if err := s.bucket.delete(ctx, key); err != nil {
+					return err
+				}
+			}
+			return tx.Exec("DELETE FROM media WHERE key IN ?", keys).Error
+		})
+		if err != nil {
+			return fmt.Errorf("purge media: %w", err)
+		}
+		if len(keys) < purgeBatchSize {
+			return nil
+		}
+	}
+}
