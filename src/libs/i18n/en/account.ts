@@ -1,1 +1,8 @@
-export const account = {};
+export const account = {
+  tabs: {
+    Discover: 'Discover',
+    Prizes: 'Prizes',
+    Organizer: 'Organizer',
+    Account: 'Account',
+  },
+};

@@ -1,1 +1,8 @@
-export const account = {};
+export const account = {
+  tabs: {
+    Discover: 'Descobrir',
+    Prizes: 'Prêmios',
+    Organizer: 'Organizar',
+    Account: 'Conta',
+  },
+};

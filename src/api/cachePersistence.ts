@@ -1,0 +1,56 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { Query } from '@tanstack/react-query';
+import type {
+  PersistedClient,
+  Persister,
+} from '@tanstack/react-query-persist-client';
+import type { StorageService } from '../services/storage.service';
+import { createChunkedStorage } from './chunkedStorage';
+import { PERSISTED_ROOT } from './queryKeys';
+
+/** Increment when a persisted response changes incompatibly. */
+const FORMAT_VERSION = 1;
+const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+
+/** Includes queries whose last refetch failed, which the default leaves out. */
+function shouldPersistQuery({ queryKey, state }: Query) {
+  return (
+    queryKey[0] === PERSISTED_ROOT &&
+    state.data !== undefined &&
+    Date.now() - state.dataUpdatedAt < MAX_AGE_MS
+  );
+}
+
+/** Saves data without errors, and marked stale because live events are missed while closed. */
+function serializeCache(client: PersistedClient) {
+  const queries = client.clientState.queries.map(query => ({
+    ...query,
+    state: {
+      ...query.state,
+      status: 'success',
+      error: null,
+      fetchFailureCount: 0,
+      fetchFailureReason: null,
+      isInvalidated: true,
+    },
+  }));
+  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+}
+
+export function createCachePersister(storage: StorageService): Persister {
+  return createAsyncStoragePersister({
+    storage: createChunkedStorage(storage),
+    key: 'queryCache',
+    serialize: serializeCache,
+  });
+}
+
+/** A cache that was saved for another user or format is discarded on restore. */
+export function createPersistOptions(persister: Persister, userId: string) {
+  return {
+    persister,
+    buster: `${FORMAT_VERSION}:${userId}`,
+    maxAge: MAX_AGE_MS,
+    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+  };
+}

@@ -1,0 +1,18 @@
+interface Page<Item> {
+  items: Item[];
+  nextCursor?: string;
+}
+
+/** Follows `nextCursor` to the end. For lists that one user's own actions bound. */
+export async function fetchAllPages<Item>(
+  fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
+): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await fetchPage(cursor);
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return items;
+}

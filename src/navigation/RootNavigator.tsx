@@ -1,0 +1,57 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { useMemo } from 'react';
+import { SessionTasks } from '../background/SessionTasks';
+import { useTheme } from '../libs/theme';
+import { useServices } from '../services/ServicesContext';
+import { useOptionalUser } from '../stores/StoresContext';
+import { accountScreens } from './routes/account';
+import { matchDayScreens } from './routes/matchDay';
+import { organizerScreens } from './routes/organizer';
+import { playScreens } from './routes/play';
+import { playerScreens } from './routes/player';
+import { signInScreens } from './routes/signIn';
+import { Stack } from './Stack';
+
+function useNavigationTheme() {
+  const { name, colors } = useTheme();
+  return useMemo(() => {
+    const base = name === 'dark' ? DarkTheme : DefaultTheme;
+    const { background } = colors;
+    return {
+      ...base,
+      colors: { ...base.colors, background, card: background },
+    };
+  }, [name, colors]);
+}
+
+export function RootNavigator() {
+  const { splash } = useServices();
+  const isSignedIn = useOptionalUser() !== null;
+
+  return (
+    <NavigationContainer
+      theme={useNavigationTheme()}
+      documentTitle={{ enabled: false }}
+      onReady={splash.hideSplash}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {isSignedIn ? (
+          <>
+            {accountScreens}
+            {playerScreens}
+            {playScreens}
+            {organizerScreens}
+            {matchDayScreens}
+          </>
+        ) : (
+          signInScreens
+        )}
+      </Stack.Navigator>
+      {isSignedIn && <SessionTasks />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,6 @@
+export type OrganizerRoutes = {
+  OrganizerApplication: undefined;
+  AdminApplications: undefined;
+};
+
+export const organizerScreens = <></>;

@@ -1,0 +1,5 @@
+export type PlayRoutes = {
+  CampaignMap: { campaignId: string };
+};
+
+export const playScreens = <></>;

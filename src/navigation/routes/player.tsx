@@ -1,0 +1,6 @@
+export type PlayerRoutes = {
+  CampaignJoin: { slug: string; referralToken?: string };
+  Ticket: { redemptionId: string };
+};
+
+export const playerScreens = <></>;

@@ -1,0 +1,46 @@
+import { createStore } from 'zustand';
+import { persist } from 'zustand/middleware';
+import type { Session, User } from '../api/types';
+import type { StorageService } from '../services/storage.service';
+import { createStorePersistOptions } from './persistOptions';
+
+/** `expired` is signed out because the server refused the token. */
+export type SessionState =
+  { status: 'signedOut' | 'expired' } | ({ status: 'signedIn' } & Session);
+
+export interface SessionStore {
+  current: SessionState;
+  startSession(session: Session): void;
+  endSession(): void;
+  /** Ignores a late refusal of an earlier session's token. */
+  expireSession(token: string | null): void;
+  /** Ignores a late response about an earlier session's user. */
+  setUser(user: User): void;
+}
+
+/** The token and the cached user are one record in secure storage, so they never disagree. */
+export function createSessionStore(secureStorage: StorageService) {
+  return createStore<SessionStore>()(
+    persist(
+      (set, get) => ({
+        current: { status: 'signedOut' },
+        startSession: ({ token, user }) =>
+          set({ current: { status: 'signedIn', token, user } }),
+        endSession: () => set({ current: { status: 'signedOut' } }),
+        expireSession(token) {
+          const { current } = get();
+          if (current.status === 'signedIn' && current.token === token) {
+            set({ current: { status: 'expired' } });
+          }
+        },
+        setUser(user) {
+          const { current } = get();
+          if (current.status === 'signedIn' && current.user.id === user.id) {
+            set({ current: { ...current, user } });
+          }
+        },
+      }),
+      createStorePersistOptions(secureStorage, 'session', 1),
+    ),
+  );
+}

@@ -1,0 +1,33 @@
+import type { Services } from '../services/services';
+import { createPreferencesStore } from './preferencesStore';
+import { createServerClockStore } from './serverClockStore';
+import { createSessionStore } from './sessionStore';
+
+type StorageServices = Pick<Services, 'storage' | 'secureStorage'>;
+
+function createStores({ storage, secureStorage }: StorageServices) {
+  return {
+    session: createSessionStore(secureStorage),
+    preferences: createPreferencesStore(storage),
+    serverClock: createServerClockStore(storage),
+  };
+}
+
+export type Stores = ReturnType<typeof createStores>;
+
+/** Creates the stores of one app instance and loads their persisted state. */
+export async function restoreStores(
+  services: StorageServices,
+): Promise<Stores> {
+  const stores = createStores(services);
+  await Promise.all(
+    Object.values(stores).map(store => store.persist.rehydrate()),
+  );
+
+  stores.session.subscribe(({ current }, { current: previous }) => {
+    if (previous.status === 'signedIn' && current.status !== 'signedIn') {
+      stores.preferences.getState().forgetUser(previous.user);
+    }
+  });
+  return stores;
+}
