@@ -21,6 +21,11 @@ export default defineConfig({
   optimizeDeps: { rolldownOptions: { plugins: [unwrapRequiredAssets] } },
   server: { host: '127.0.0.1', strictPort: true },
   preview: { host: '127.0.0.1', strictPort: true },
-  build: { chunkSizeWarningLimit: Infinity, reportCompressedSize: false },
+  build: {
+    // A phone bundles its fonts and images, so they must load while offline.
+    assetsInlineLimit: Infinity,
+    chunkSizeWarningLimit: Infinity,
+    reportCompressedSize: false,
+  },
   clearScreen: false,
 });

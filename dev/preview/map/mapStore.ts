@@ -1,0 +1,7 @@
+import { createStore } from 'zustand';
+import type { MapState } from '../previewControls';
+
+export const mapStore = createStore<MapState>(() => ({
+  pins: [],
+  isTapToMoveEnabled: false,
+}));
