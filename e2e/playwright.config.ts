@@ -1,0 +1,8 @@
+import { defineConfig } from '@playwright/test';
+import { baseConfig } from './harness/baseConfig';
+
+export default defineConfig({
+  ...baseConfig,
+  testMatch: '*.spec.ts',
+  testIgnore: '**/captures/**',
+});
