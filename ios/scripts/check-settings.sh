@@ -1,6 +1,6 @@
 #!/bin/bash
 # Xcode build phase. Fails when a release build lacks HTTPS URLs, or when the variant's .env file
-# has changed since `pod install` copied its settings into the build.
+# or the version has changed since `pod install` copied the settings into the build.
 set -euo pipefail
 cd "$SRCROOT/.."
 

@@ -29,7 +29,7 @@
   );
 
   const camera = new THREE.PerspectiveCamera(20, 1);
-  camera.position.z = 3.25;
+  camera.position.z = 3.35;
 
   const renderer = new THREE.WebGLRenderer({
     alpha: true,

@@ -49,7 +49,7 @@ function runSettingsPhase(
       ...process.env,
       ...deriveBuildSettings({}),
       APP_VARIANT: 'unconfigured',
-      APP_VERSION: JSON.parse(readFileSync('package.json', 'utf8')).version,
+      APP_VERSION: JSON.parse(readFileSync('app.json', 'utf8')).version,
       CONFIGURATION: configuration,
       NODE_BINARY: process.execPath,
       SRCROOT: resolve('ios'),

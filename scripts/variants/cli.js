@@ -22,7 +22,7 @@ try {
   if (options.release) {
     validateReleaseUrls(variables);
   }
-  const { version } = JSON.parse(readFileSync('package.json', 'utf8'));
+  const { version } = JSON.parse(readFileSync('app.json', 'utf8'));
   const settings = { APP_VERSION: version, ...deriveBuildSettings(variables) };
   for (const [name, value] of Object.entries(settings)) {
     console.log(`${name}=${value}`);
