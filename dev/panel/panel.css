@@ -50,6 +50,7 @@ body {
   height: 844px;
   border: 0;
   border-radius: 47px;
+  color-scheme: normal;
 }
 
 .panel {
