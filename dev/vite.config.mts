@@ -26,6 +26,7 @@ export default defineConfig({
     assetsInlineLimit: Infinity,
     chunkSizeWarningLimit: Infinity,
     reportCompressedSize: false,
+    rolldownOptions: { plugins: [unwrapRequiredAssets] },
   },
   clearScreen: false,
 });

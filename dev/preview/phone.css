@@ -78,7 +78,7 @@ textarea {
   margin-top: auto;
   padding: 24px 20px 46px;
   border-radius: 24px 24px 0 0;
-  background: light-dark(#fff, #2a2a2a);
+  background: Canvas;
   box-shadow: 0 0 0 100vmax #0008;
   color: CanvasText;
 }
