@@ -1,0 +1,35 @@
+import '../testing/mockNativeLibraries';
+import { PLATFORMS, setPlatform } from '../testing/platform';
+import { getArAvailability } from '../testing/viroMock';
+import { checkArSupport } from './checkArSupport';
+
+async function runCheck() {
+  const result = checkArSupport();
+  await jest.runAllTimersAsync();
+  return result;
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  setPlatform('android');
+});
+
+it.each(PLATFORMS)('is false at once for an unsupported %s phone', async os => {
+  setPlatform(os);
+  getArAvailability.mockReturnValue('UNSUPPORTED');
+
+  expect(await runCheck()).toBe(false);
+  expect(getArAvailability).toHaveBeenCalledTimes(1);
+});
+
+it.each(['UNKNOWN', 'TRANSIENT'])('retries after %s', async availability => {
+  getArAvailability.mockReturnValueOnce(availability);
+
+  expect(await runCheck()).toBe(true);
+});
+
+it('is false when ARCore never decides', async () => {
+  getArAvailability.mockReturnValue('TRANSIENT');
+
+  expect(await runCheck()).toBe(false);
+});

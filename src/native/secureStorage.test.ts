@@ -1,0 +1,42 @@
+import './testing/mockNativeLibraries';
+import { createFakeStorage } from '../../dev/fakes/storage';
+import { createSecureStorage } from './secureStorage';
+import {
+  ACCESSIBLE,
+  passwordByService,
+  setGenericPassword,
+} from './testing/keychainMock';
+
+it('keeps an item across a restart', async () => {
+  const storage = createFakeStorage();
+  await createSecureStorage(storage).setItem('token', 'secret');
+
+  expect(await createSecureStorage(storage).getItem('token')).toBe('secret');
+});
+
+it('discards an item that survived a reinstall', async () => {
+  await createSecureStorage(createFakeStorage()).setItem('token', 'secret');
+
+  const reinstalledStorage = createSecureStorage(createFakeStorage());
+
+  expect(await reinstalledStorage.getItem('token')).toBeNull();
+  expect(passwordByService.size).toBe(0);
+});
+
+it('removes one item and keeps the others', async () => {
+  const secureStorage = createSecureStorage(createFakeStorage());
+  await secureStorage.setItem('token', 'secret');
+  await secureStorage.setItem('name', 'Ana');
+
+  await secureStorage.removeItem('token');
+
+  expect([...passwordByService.values()]).toEqual(['Ana']);
+});
+
+it('keeps items out of backups to other devices', async () => {
+  await createSecureStorage(createFakeStorage()).setItem('token', 'secret');
+
+  expect(setGenericPassword.mock.lastCall?.[2]).toMatchObject({
+    accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  });
+});

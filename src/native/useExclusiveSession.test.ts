@@ -1,0 +1,47 @@
+import './testing/mockNativeLibraries';
+import { renderHook } from '@testing-library/react-native';
+import { advanceTimers } from './testing/platform';
+import { TEARDOWN_DELAY_MS, useExclusiveSession } from './useExclusiveSession';
+
+let sessions: { unmount(): void }[] = [];
+
+function renderSession(isRequested = true) {
+  const session = renderHook(() => useExclusiveSession(isRequested));
+  sessions.push(session);
+  return session;
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+afterEach(async () => {
+  sessions.forEach(session => session.unmount());
+  sessions = [];
+  await advanceTimers(TEARDOWN_DELAY_MS);
+});
+
+it('is not disturbed by a caller that does not request it', () => {
+  const owner = renderSession();
+
+  renderSession(false);
+
+  expect(owner.result.current).toBe(true);
+});
+
+it('grants nobody the session while the previous owner is torn down', () => {
+  const first = renderSession();
+  const second = renderSession();
+
+  expect([first.result.current, second.result.current]).toEqual([false, false]);
+});
+
+it('returns to the previous owner when the latest one leaves', async () => {
+  const first = renderSession();
+  const second = renderSession();
+  await advanceTimers(TEARDOWN_DELAY_MS);
+  expect(second.result.current).toBe(true);
+
+  second.unmount();
+  await advanceTimers(TEARDOWN_DELAY_MS);
+
+  expect(first.result.current).toBe(true);
+});
