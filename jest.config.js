@@ -9,6 +9,8 @@ const untranspiledPackages = [
   '@notifee',
   '@invertase',
   'nanoid',
+  'supercluster',
+  'kdbush',
 ];
 
 module.exports = {

@@ -25,7 +25,12 @@ describe('pickImage', () => {
   it('corrects the JPEG type that iOS reports', async () => {
     jest.mocked(launchImageLibrary).mockResolvedValue({
       assets: [
-        { uri: 'file:///a.jpg', fileName: 'a.jpg', type: 'image/jpg', fileSize: 9 },
+        {
+          uri: 'file:///a.jpg',
+          fileName: 'a.jpg',
+          type: 'image/jpg',
+          fileSize: 9,
+        },
       ],
     });
 
@@ -47,7 +52,9 @@ describe('pickDocument', () => {
   });
 
   it('resolves with null when cancelled', async () => {
-    jest.mocked(pick).mockRejectedValue(createNativeError('OPERATION_CANCELED'));
+    jest
+      .mocked(pick)
+      .mockRejectedValue(createNativeError('OPERATION_CANCELED'));
 
     expect(await pickersService.pickDocument()).toBeNull();
   });
@@ -70,7 +77,9 @@ describe('pickDocument', () => {
   it('rejects when the copy resolves with an error', async () => {
     jest
       .mocked(keepLocalCopy)
-      .mockResolvedValue([{ status: 'error', sourceUri, copyError: 'offline' }]);
+      .mockResolvedValue([
+        { status: 'error', sourceUri, copyError: 'offline' },
+      ]);
 
     await expect(pickersService.pickDocument()).rejects.toThrow('offline');
   });

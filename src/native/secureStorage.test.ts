@@ -1,5 +1,5 @@
 import './testing/mockNativeLibraries';
-import { createFakeStorage } from '../../dev/fakes/storage';
+import { createMemoryStorage } from '../../dev/fakes/storage';
 import { createSecureStorage } from './secureStorage';
 import {
   ACCESSIBLE,
@@ -8,23 +8,23 @@ import {
 } from './testing/keychainMock';
 
 it('keeps an item across a restart', async () => {
-  const storage = createFakeStorage();
+  const storage = createMemoryStorage();
   await createSecureStorage(storage).setItem('token', 'secret');
 
   expect(await createSecureStorage(storage).getItem('token')).toBe('secret');
 });
 
 it('discards an item that survived a reinstall', async () => {
-  await createSecureStorage(createFakeStorage()).setItem('token', 'secret');
+  await createSecureStorage(createMemoryStorage()).setItem('token', 'secret');
 
-  const reinstalledStorage = createSecureStorage(createFakeStorage());
+  const reinstalledStorage = createSecureStorage(createMemoryStorage());
 
   expect(await reinstalledStorage.getItem('token')).toBeNull();
   expect(passwordByService.size).toBe(0);
 });
 
 it('removes one item and keeps the others', async () => {
-  const secureStorage = createSecureStorage(createFakeStorage());
+  const secureStorage = createSecureStorage(createMemoryStorage());
   await secureStorage.setItem('token', 'secret');
   await secureStorage.setItem('name', 'Ana');
 
@@ -34,7 +34,7 @@ it('removes one item and keeps the others', async () => {
 });
 
 it('keeps items out of backups to other devices', async () => {
-  await createSecureStorage(createFakeStorage()).setItem('token', 'secret');
+  await createSecureStorage(createMemoryStorage()).setItem('token', 'secret');
 
   expect(setGenericPassword.mock.lastCall?.[2]).toMatchObject({
     accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,

@@ -17,7 +17,10 @@ it('passes the file as the URL and the link as the message', async () => {
   jest.mocked(Share.open).mockResolvedValue({ success: true, message: '' });
   const photo = { uri: 'file:///a.jpg', name: 'a.jpg', mimeType: 'image/jpeg' };
 
-  const result = await shareService.shareFile(photo, 'https://perambo.test/c/a');
+  const result = await shareService.shareFile(
+    photo,
+    'https://perambo.test/c/a',
+  );
 
   expect(result).toBe('shared');
   expect(jest.mocked(Share.open).mock.lastCall?.[0]).toMatchObject({

@@ -3,21 +3,13 @@ import { renderHook } from '@testing-library/react-native';
 import { advanceTimers } from './testing/platform';
 import { TEARDOWN_DELAY_MS, useExclusiveSession } from './useExclusiveSession';
 
-let sessions: { unmount(): void }[] = [];
-
 function renderSession(isRequested = true) {
-  const session = renderHook(() => useExclusiveSession(isRequested));
-  sessions.push(session);
-  return session;
+  return renderHook(() => useExclusiveSession(isRequested));
 }
 
 beforeEach(() => jest.useFakeTimers());
 
-afterEach(async () => {
-  sessions.forEach(session => session.unmount());
-  sessions = [];
-  await advanceTimers(TEARDOWN_DELAY_MS);
-});
+afterEach(() => advanceTimers(TEARDOWN_DELAY_MS));
 
 it('is not disturbed by a caller that does not request it', () => {
   const owner = renderSession();

@@ -30,10 +30,7 @@ function renderTrackedScene(props: Partial<ArSceneProps> = {}) {
 
 beforeEach(() => jest.useFakeTimers());
 
-afterEach(async () => {
-  screen.unmount();
-  await advanceTimers(TEARDOWN_DELAY_MS);
-});
+afterEach(() => advanceTimers(TEARDOWN_DELAY_MS));
 
 it('uses no hosted anchor service', () => {
   render(buildScene());

@@ -19,10 +19,7 @@ function renderScanner(props: Partial<QrScannerProps> = {}) {
 
 beforeEach(() => jest.useFakeTimers());
 
-afterEach(async () => {
-  screen.unmount();
-  await advanceTimers(TEARDOWN_DELAY_MS);
-});
+afterEach(() => advanceTimers(TEARDOWN_DELAY_MS));
 
 describe('QrScanner', () => {
   it('reports a code once while it stays in view', async () => {
@@ -68,7 +65,9 @@ describe('QrScanner', () => {
 
     await advanceTimers(5_000);
 
-    expect(onError).toHaveBeenCalledWith(new Error('Device has no back camera'));
+    expect(onError).toHaveBeenCalledWith(
+      new Error('Device has no back camera'),
+    );
   });
 
   it('sets the torch only once the session is running', () => {

@@ -1,6 +1,6 @@
 import '../testing/mockNativeLibraries';
 import { authorize, type AuthorizeResult } from 'react-native-app-auth';
-import { createFakeStorage } from '../../../dev/fakes/storage';
+import { createMemoryStorage } from '../../../dev/fakes/storage';
 import { appleAuth, appleAuthAndroid } from '../testing/appleAuthMock';
 import {
   createNativeError,
@@ -13,7 +13,7 @@ import { createIdentityService } from './identity';
 const APPLE_TOKENS = { identityToken: 'token', authorizationCode: 'code' };
 
 function createIdentity() {
-  return createIdentityService('https://perambo.test', createFakeStorage());
+  return createIdentityService('https://perambo.test', createMemoryStorage());
 }
 
 beforeEach(() => {

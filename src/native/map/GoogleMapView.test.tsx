@@ -34,7 +34,9 @@ describe('pins', () => {
   });
 
   it('draws the image of the kind and state', () => {
-    render(buildMap({ pins: [buildPin('a', { kind: 'quiz', state: 'done' })] }));
+    render(
+      buildMap({ pins: [buildPin('a', { kind: 'quiz', state: 'done' })] }),
+    );
 
     expect(screen.getByLabelText('Drop a').props.image.testUri).toMatch(
       /quiz-done\.png$/,

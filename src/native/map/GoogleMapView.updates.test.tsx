@@ -9,7 +9,10 @@ const COLUMN_COUNT = 50;
 const SPACING_DEGREES = 0.0008;
 
 /** The clustering library builds its index with this method. */
-const buildIndex = jest.spyOn(require('supercluster').default.prototype, 'load');
+const buildIndex = jest.spyOn(
+  require('supercluster').default.prototype,
+  'load',
+);
 
 /** Returns new objects on each call, as a screen does for each fix. */
 function buildPins(inRangeId?: string) {

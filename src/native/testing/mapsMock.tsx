@@ -14,7 +14,10 @@ export const redrawMarker = jest.fn();
 export const PROVIDER_GOOGLE = 'google';
 export const Circle = createViewMock('Circle');
 
-type MarkerProps = PropsWithChildren<{ ref?: Ref<object>; identifier?: string }>;
+type MarkerProps = PropsWithChildren<{
+  ref?: Ref<object>;
+  identifier?: string;
+}>;
 
 /** A Jest mock function, so that its calls count the renders of every marker. */
 export const Marker = jest.fn(function MarkerMock({

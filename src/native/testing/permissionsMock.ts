@@ -36,7 +36,10 @@ export const request = jest.fn(async (permission: string) => {
   return statuses[permission];
 });
 
-async function collectStatuses(permissions: string[], read: typeof request | typeof check) {
+async function collectStatuses(
+  permissions: string[],
+  read: typeof request | typeof check,
+) {
   const entries = permissions.map(async name => [name, await read(name)]);
   return Object.fromEntries(await Promise.all(entries));
 }

@@ -44,6 +44,8 @@ export const ViroAmbientLight = createViewMock('ViroAmbientLight');
 export const ViroARScene = createViewMock('ViroARScene');
 export const ViroCamera = createViewMock('ViroCamera');
 export const ViroDirectionalLight = createViewMock('ViroDirectionalLight');
-export const ViroLightingEnvironment = createViewMock('ViroLightingEnvironment');
+export const ViroLightingEnvironment = createViewMock(
+  'ViroLightingEnvironment',
+);
 export const ViroNode = createViewMock('ViroNode');
 export const ViroScene = createViewMock('ViroScene');
