@@ -1,5 +1,5 @@
 /** Whether a native module rejected with `code`. */
-export function hasErrorCode(error: unknown, code: string): boolean {
+export function hasNativeErrorCode(error: unknown, code: string): boolean {
   return (
     typeof error === 'object' &&
     error !== null &&

@@ -104,14 +104,17 @@ it.each([
   ['android', 2, DISABLED_MESSAGE],
   ['android', 2, 'No location provider available.'],
   ['ios', 1, 'User denied access to location services.'],
-] as const)('reports disabled services on %s for %i "%s"', (os, ...error) => {
-  setPlatform(os);
-  const { onFailure } = watchPosition();
+] as const)(
+  'reports disabled services on %s for %i "%s"',
+  (os, code, message) => {
+    setPlatform(os);
+    const { onFailure } = watchPosition();
 
-  gps.emitError(...error);
+    gps.emitError(code, message);
 
-  expect(onFailure).toHaveBeenCalledWith('servicesDisabled');
-});
+    expect(onFailure).toHaveBeenCalledWith('servicesDisabled');
+  },
+);
 
 it('starts a new watch after finding location switched off', () => {
   watchPosition();

@@ -7,7 +7,7 @@ import {
 } from '@react-native-documents/picker';
 import { launchImageLibrary } from 'react-native-image-picker';
 import type { PickedFile, PickersService } from '../services/pickers.service';
-import { hasErrorCode } from './errors';
+import { hasNativeErrorCode } from './errors';
 import { sanitizeFileName } from './files/paths';
 
 /** The server stores nothing larger, so more pixels would only slow the upload. */
@@ -60,7 +60,7 @@ async function pickDocument(): Promise<PickedFile | null> {
     const [picked] = await pick();
     return await copyToCache(picked);
   } catch (error) {
-    if (hasErrorCode(error, errorCodes.OPERATION_CANCELED)) {
+    if (hasNativeErrorCode(error, errorCodes.OPERATION_CANCELED)) {
       return null;
     }
     throw error;

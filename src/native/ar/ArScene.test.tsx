@@ -134,9 +134,9 @@ it('passes new props to the scene that the navigator mounted', () => {
 });
 
 it('starts the next navigator only after the previous one is torn down', async () => {
-  render(buildScene());
+  render(buildScene()).unmount();
 
-  screen.rerender(<ModelViewer model={COIN} />);
+  render(<ModelViewer model={COIN} />);
   expect(screen.queryByTestId('Viro3DSceneNavigator')).toBeNull();
 
   await advanceTimers(TEARDOWN_DELAY_MS);

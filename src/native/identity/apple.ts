@@ -5,7 +5,7 @@ import {
 import { Platform } from 'react-native';
 import Config from 'react-native-config';
 import type { AppleAuthorization } from '../../services/identity.service';
-import { hasErrorCode } from '../errors';
+import { hasNativeErrorCode } from '../errors';
 
 /** A build without APPLE_SERVICES_ID also lacks the iOS entitlement. */
 export function isAppleSupported(): boolean {
@@ -69,7 +69,7 @@ export async function requestAppleAuthorization(
   } catch (error) {
     // Android rejects with the constant as the message, not as the code.
     const isCancellation = isIos
-      ? hasErrorCode(error, appleAuth.Error.CANCELED)
+      ? hasNativeErrorCode(error, appleAuth.Error.CANCELED)
       : error instanceof Error &&
         error.message === appleAuthAndroid.Error.SIGNIN_CANCELLED;
     if (isCancellation) {

@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import { authorize } from 'react-native-app-auth';
 import Config from 'react-native-config';
 import type { GoogleAuthorization } from '../../services/identity.service';
-import { hasErrorCode } from '../errors';
+import { hasNativeErrorCode } from '../errors';
 
 const GOOGLE_ENDPOINTS = {
   authorizationEndpoint: 'https://accounts.google.com/o/oauth2/v2/auth',
@@ -32,7 +32,7 @@ function getRedirectUri(clientId: string) {
 
 function isCancellation(error: unknown) {
   return (
-    hasErrorCode(error, 'access_denied') ||
+    hasNativeErrorCode(error, 'access_denied') ||
     (error instanceof Error && CANCELLATION_MESSAGE_PATTERN.test(error.message))
   );
 }
