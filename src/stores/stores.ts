@@ -1,4 +1,5 @@
 import type { Services } from '../services/services';
+import { createCompletionQueueStore } from './completionQueueStore';
 import { createPreferencesStore } from './preferencesStore';
 import { createServerClockStore } from './serverClockStore';
 import { createSessionStore } from './sessionStore';
@@ -10,6 +11,7 @@ function createStores({ storage, secureStorage }: StorageServices) {
     session: createSessionStore(secureStorage),
     preferences: createPreferencesStore(storage),
     serverClock: createServerClockStore(storage),
+    completionQueue: createCompletionQueueStore(storage),
   };
 }
 
@@ -20,9 +22,12 @@ export async function restoreStores(
   services: StorageServices,
 ): Promise<Stores> {
   const stores = createStores(services);
-  await Promise.all(
-    Object.values(stores).map(store => store.persist.rehydrate()),
-  );
+  const { completionQueue, ...persistedStores } = stores;
+  // An unreadable store must not keep the app from starting.
+  await Promise.allSettled([
+    completionQueue.getState().load(),
+    ...Object.values(persistedStores).map(store => store.persist.rehydrate()),
+  ]);
 
   stores.session.subscribe(({ current }, { current: previous }) => {
     if (previous.status === 'signedIn' && current.status !== 'signedIn') {
