@@ -5,4 +5,8 @@ import { createNativeServices } from './src/native/createNativeServices';
 
 const services = createNativeServices();
 
-AppRegistry.registerComponent(name, () => () => <App services={services} />);
+function Root() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(name, () => Root);

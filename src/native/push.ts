@@ -11,6 +11,7 @@ import type {
   PushService,
   Reminder,
 } from '../services/push.service';
+import { createTaskQueue } from './createTaskQueue';
 
 const CHANNEL_ID = 'general';
 
@@ -65,7 +66,7 @@ async function scheduleReminders(reminders: readonly Reminder[]) {
 export function createPushService(): PushService {
   const listeners = new Set<(message: PushMessage) => void>();
   let undeliveredNotification: Notification | undefined;
-  let lastScheduling = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   function deliverTap(notification: Notification | undefined) {
     if (listeners.size === 0) {
@@ -115,10 +116,7 @@ export function createPushService(): PushService {
     },
 
     // Calls run in order, so that an older schedule never outlives a newer one.
-    replaceReminders(reminders) {
-      const runScheduling = () => scheduleReminders(reminders);
-      lastScheduling = lastScheduling.then(runScheduling, runScheduling);
-      return lastScheduling;
-    },
+    replaceReminders: reminders =>
+      enqueueTask(() => scheduleReminders(reminders)),
   };
 }

@@ -23,6 +23,14 @@ it('discards an item that survived a reinstall', async () => {
   expect(passwordByService.size).toBe(0);
 });
 
+it('reads an item whose write is still in progress', async () => {
+  const secureStorage = createSecureStorage(createMemoryStorage());
+
+  void secureStorage.setItem('token', 'secret');
+
+  expect(await secureStorage.getItem('token')).toBe('secret');
+});
+
 it('removes one item and keeps the others', async () => {
   const secureStorage = createSecureStorage(createMemoryStorage());
   await secureStorage.setItem('token', 'secret');
