@@ -17,6 +17,9 @@ const (
 	DropMoment      DropKind = "moment"
 )
 
+// DefaultDropRadiusM applies to a drop created without a radius.
+const DefaultDropRadiusM = 40
+
 // Drop is a position where a player earns coins once. It is active while DeactivatedAt is nil.
 type Drop struct {
 	ID             uuid.UUID
@@ -66,4 +69,12 @@ type QuizQuestion struct {
 	CorrectOptionID *string
 	SliderMin       *int
 	SliderMax       *int
+}
+
+// GetValueRange returns the lowest and highest answer to a rating or a slider.
+func (q QuizQuestion) GetValueRange() (minValue, maxValue int) {
+	if q.Type == QuestionSlider {
+		return *q.SliderMin, *q.SliderMax
+	}
+	return 1, RatingScaleMax
 }

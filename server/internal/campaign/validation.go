@@ -1,0 +1,78 @@
+package campaign
+
+import (
+	"fmt"
+	"time"
+	_ "time/tzdata" // Time zones must validate on hosts without a zone database.
+
+	"gorm.io/gorm"
+
+	"perambo.app/server/internal/apperror"
+	"perambo.app/server/internal/geo"
+	"perambo.app/server/internal/model"
+)
+
+// Dates outside these years are typing errors, and the extremes overflow date arithmetic.
+const (
+	minYear = 2000
+	maxYear = 2200
+)
+
+// validateEdit checks the rules that the request schema cannot state.
+func validateEdit(current, edited model.Campaign, now time.Time) apperror.FieldErrors {
+	var fieldErrors apperror.FieldErrors
+	fieldErrors.AddIf(edited.Name == "", "name", "required")
+	fieldErrors.AddIf(edited.OrganizerName == "", "organizerName", "required")
+	fieldErrors.AddIf(!isTimeZone(edited.TimeZone), "timeZone", "invalid")
+
+	status := current.StatusAt(now)
+	isPublished := status != model.CampaignDraft
+	fieldErrors.AddIf(isPublished && edited.Slug != current.Slug, "slug", "locked")
+
+	if !edited.StartsAt.Equal(current.StartsAt) {
+		// A later start would invalidate the completions that phones have queued.
+		hasStarted := isPublished && (status == model.CampaignEnded || !now.Before(current.StartsAt))
+		fieldErrors.AddIf(hasStarted, "startsAt", "locked")
+	}
+	fieldErrors.AddIf(edited.StartsAt.Year() < minYear, "startsAt", "too_small")
+
+	switch {
+	case !edited.EndsAt.After(edited.StartsAt):
+		fieldErrors.Add("endsAt", "ends_before_start")
+	case edited.EndsAt.Equal(current.EndsAt):
+	case status == model.CampaignEnded || current.IsDemo:
+		fieldErrors.Add("endsAt", "locked")
+	default:
+		fieldErrors = append(fieldErrors, ValidateFutureTime("endsAt", edited.EndsAt, now)...)
+	}
+	return fieldErrors
+}
+
+// ValidateFutureTime checks the end of a campaign or the expiry of a reward.
+func ValidateFutureTime(field string, value, now time.Time) apperror.FieldErrors {
+	var fieldErrors apperror.FieldErrors
+	fieldErrors.AddIf(!value.After(now), field, "in_the_past")
+	fieldErrors.AddIf(value.Year() > maxYear, field, "too_large")
+	return fieldErrors
+}
+
+func isTimeZone(name string) bool {
+	_, err := time.LoadLocation(name)
+	// "Local" is Go's name for the zone of the host.
+	return err == nil && name != "Local"
+}
+
+// checkDropsInside covers paused drops too, because they can be resumed.
+func checkDropsInside(tx *gorm.DB, edited model.Campaign) error {
+	var points []geo.Point
+	err := tx.Model(&model.Drop{}).Where("campaign_id = ? AND assigned_user_id IS NULL", edited.ID).Find(&points).Error
+	if err != nil {
+		return fmt.Errorf("list drop positions: %w", err)
+	}
+	for _, point := range points {
+		if !IsInsideArea(edited, point) {
+			return apperror.Validation(apperror.FieldError{Field: "radiusKm", Code: "drops_outside_area"})
+		}
+	}
+	return nil
+}

@@ -1,0 +1,192 @@
+// Package drop manages the drops of a campaign and their quiz questions.
+package drop
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"perambo.app/server/internal/apperror"
+	"perambo.app/server/internal/campaign"
+	"perambo.app/server/internal/clock"
+	"perambo.app/server/internal/ledger"
+	"perambo.app/server/internal/media"
+	"perambo.app/server/internal/model"
+	"perambo.app/server/internal/realtime"
+)
+
+// MaxCountPerCampaign includes paused drops.
+const MaxCountPerCampaign = 5000
+
+// ErrNotFound is the same for a drop that does not exist and for one hidden from the caller.
+var ErrNotFound = apperror.NotFound("not_found", "drop not found")
+
+// Service reads and edits drops.
+type Service struct {
+	db     *gorm.DB
+	clock  clock.Clock
+	events *realtime.Publisher
+	media  *media.Service
+}
+
+// NewService returns a Service.
+func NewService(db *gorm.DB, clock clock.Clock, events *realtime.Publisher, media *media.Service) *Service {
+	return &Service{db: db, clock: clock, events: events, media: media}
+}
+
+// Create adds a drop to a campaign that caller manages.
+func (s *Service) Create(ctx context.Context, caller model.User, campaignID uuid.UUID, input Input) (Details, error) {
+	var created Details
+	err := s.changeDrops(ctx, caller, campaignID, func(tx *gorm.DB, parent model.Campaign) (err error) {
+		if err := checkLimit(tx, campaignID, 1); err != nil {
+			return err
+		}
+		defaults := model.Drop{ID: ledger.NewID(), CampaignID: campaignID, RadiusM: model.DefaultDropRadiusM, CreatedAt: s.clock.Now()}
+		created, err = s.saveEdit(tx, caller, parent, Details{Drop: defaults}, input)
+		return err
+	})
+	return created, err
+}
+
+// CreateBatch adds drops that passed Validate to a campaign that the transaction tx has locked.
+// A quiz has no questions yet, so it is saved as paused. The caller publishes the event.
+func (s *Service) CreateBatch(tx *gorm.DB, parent model.Campaign, drops []model.Drop) error {
+	if err := s.checkEditable(parent); err != nil {
+		return err
+	}
+	if err := checkLimit(tx, parent.ID, len(drops)); err != nil {
+		return err
+	}
+	now := s.clock.Now()
+	rows := make([]model.Drop, len(drops))
+	for index, row := range drops {
+		row.ID, row.CampaignID, row.CreatedAt = ledger.NewID(), parent.ID, now
+		if row.Kind == model.DropQuiz {
+			row.DeactivatedAt = &now
+		}
+		rows[index] = applyKindRules(row)
+	}
+	if err := tx.CreateInBatches(rows, campaign.InsertBatchSize).Error; err != nil {
+		return fmt.Errorf("insert drops: %w", err)
+	}
+	return refreshTotals(tx, parent.ID)
+}
+
+// Update changes, pauses or resumes a drop.
+func (s *Service) Update(ctx context.Context, caller model.User, id uuid.UUID, input Input) (Details, error) {
+	var updated Details
+	err := s.changeDrop(ctx, caller, id, func(tx *gorm.DB, parent model.Campaign, current Details) (err error) {
+		updated, err = s.saveEdit(tx, caller, parent, current, input)
+		return err
+	})
+	return updated, err
+}
+
+// Delete removes a drop, or pauses it if it has completions.
+func (s *Service) Delete(ctx context.Context, caller model.User, id uuid.UUID) error {
+	return s.changeDrop(ctx, caller, id, func(tx *gorm.DB, parent model.Campaign, current Details) error {
+		if current.CompletionCount > 0 {
+			_, err := s.saveEdit(tx, caller, parent, current, Input{IsActive: new(false)})
+			return err
+		}
+		if err := tx.Delete(&current.Drop).Error; err != nil {
+			return fmt.Errorf("delete drop: %w", err)
+		}
+		return nil
+	})
+}
+
+// changeDrop is changeDrops for one existing drop.
+func (s *Service) changeDrop(
+	ctx context.Context, caller model.User, id uuid.UUID,
+	change func(tx *gorm.DB, parent model.Campaign, current Details) error,
+) error {
+	unlocked, err := findDrop(s.db.WithContext(ctx), id)
+	if err != nil {
+		return err
+	}
+	return s.changeDrops(ctx, caller, unlocked.CampaignID, func(tx *gorm.DB, parent model.Campaign) error {
+		// FOR UPDATE waits for the foreign key checks of running completions, so they are counted.
+		if _, err := findDrop(tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}), id); err != nil {
+			return err
+		}
+		current, err := findOrganizerDetails(tx, id)
+		if err != nil {
+			return err
+		}
+		return change(tx, parent, current)
+	})
+}
+
+// changeDrops runs change under the lock of the campaign, then updates its totals and announces it.
+func (s *Service) changeDrops(
+	ctx context.Context, caller model.User, campaignID uuid.UUID, change func(tx *gorm.DB, parent model.Campaign) error,
+) error {
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		parent, err := campaign.LockManaged(tx, caller, campaignID)
+		if err != nil {
+			return err
+		}
+		if err := s.checkEditable(parent); err != nil {
+			return err
+		}
+		if err := change(tx, parent); err != nil {
+			return err
+		}
+		return refreshTotals(tx, campaignID)
+	})
+	if err != nil {
+		return err
+	}
+	s.events.PublishToCampaign(campaignID, realtime.EventDrops)
+	return nil
+}
+
+func (s *Service) checkEditable(parent model.Campaign) error {
+	if parent.IsDemo {
+		return campaign.ErrDemoProtected
+	}
+	if parent.StatusAt(s.clock.Now()) == model.CampaignEnded {
+		return campaign.ErrEnded
+	}
+	return nil
+}
+
+func findDrop(db *gorm.DB, id uuid.UUID) (model.Drop, error) {
+	var found model.Drop
+	err := db.Take(&found, "id = ?", id).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return found, ErrNotFound
+	}
+	if err != nil {
+		return found, fmt.Errorf("find drop: %w", err)
+	}
+	return found, nil
+}
+
+func checkLimit(tx *gorm.DB, campaignID uuid.UUID, addedCount int) error {
+	var dropCount int64
+	if err := tx.Model(&model.Drop{}).Where("campaign_id = ?", campaignID).Count(&dropCount).Error; err != nil {
+		return fmt.Errorf("count drops: %w", err)
+	}
+	if int(dropCount)+addedCount > MaxCountPerCampaign {
+		return apperror.Invalid("drop_limit_reached", "%d drops plus %d exceed the limit of %d", dropCount, addedCount, MaxCountPerCampaign)
+	}
+	return nil
+}
+
+func refreshTotals(tx *gorm.DB, campaignID uuid.UUID) error {
+	err := tx.Exec(`
+		UPDATE campaigns SET (active_drop_count, total_coins) = (
+			SELECT count(*), coalesce(sum(coins) FILTER (WHERE kind <> 'moment'), 0)
+			FROM drops WHERE campaign_id = campaigns.id AND deactivated_at IS NULL
+		) WHERE id = ?`, campaignID).Error
+	if err != nil {
+		return fmt.Errorf("refresh drop totals: %w", err)
+	}
+	return nil
+}

@@ -1,0 +1,151 @@
+package staff
+
+import (
+	"context"
+	"crypto/rand"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"perambo.app/server/internal/apperror"
+	"perambo.app/server/internal/campaign"
+	"perambo.app/server/internal/ledger"
+	"perambo.app/server/internal/model"
+	"perambo.app/server/internal/realtime"
+)
+
+const (
+	invitationLifetime = 48 * time.Hour
+	// expiredRetention is how long an old link reads as expired rather than as unknown.
+	expiredRetention = 30 * 24 * time.Hour
+)
+
+var errInvitationNotFound = apperror.NotFound("not_found", "staff invitation not found")
+
+// IssuedInvitation carries the token, which is stored only as a hash.
+type IssuedInvitation struct {
+	model.StaffInvitation
+	Token string
+}
+
+// CreateInvitation issues an invitation for one person to a campaign that caller manages.
+func (s *Service) CreateInvitation(ctx context.Context, caller model.User, campaignID uuid.UUID) (IssuedInvitation, error) {
+	now := s.clock.Now()
+	token := rand.Text()
+	invitation := model.StaffInvitation{
+		ID: ledger.NewID(), CampaignID: campaignID, TokenHash: s.tokenKey.Hash(token), CreatedAt: now, ExpiresAt: now.Add(invitationLifetime),
+	}
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		parent, err := campaign.LockManaged(tx, caller, campaignID)
+		if err != nil {
+			return err
+		}
+		if parent.IsDemo {
+			return campaign.ErrDemoProtected
+		}
+		if err := s.checkLimit(tx, campaignID); err != nil {
+			return err
+		}
+		return tx.Create(&invitation).Error
+	})
+	if err != nil {
+		return IssuedInvitation{}, fmt.Errorf("create staff invitation: %w", err)
+	}
+	return IssuedInvitation{StaffInvitation: invitation, Token: token}, nil
+}
+
+// AcceptInvitation adds caller to the staff and returns the campaign. A repeat by the same person
+// succeeds until they are revoked.
+func (s *Service) AcceptInvitation(ctx context.Context, caller model.User, token string) (model.Campaign, error) {
+	var parent model.Campaign
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		tokenHash := s.tokenKey.Hash(token)
+		// Every change of a team holds the lock of its campaign.
+		err := tx.Clauses(ledger.RowLock).Take(&parent, "id = (SELECT campaign_id FROM staff_invitations WHERE token_hash = ?)", tokenHash).Error
+		if err != nil {
+			return err
+		}
+		var invitation model.StaffInvitation
+		if err := tx.Take(&invitation, "token_hash = ?", tokenHash).Error; err != nil {
+			return err
+		}
+		return s.admitMember(tx, caller, parent, invitation)
+	})
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return model.Campaign{}, errInvitationNotFound
+	}
+	if err != nil {
+		return model.Campaign{}, fmt.Errorf("accept staff invitation: %w", err)
+	}
+	event := realtime.Event{Type: realtime.EventCampaign, CampaignID: parent.ID}
+	s.events.PublishToUser(caller.ID, event)
+	s.events.PublishToUser(parent.OwnerID, event)
+	return parent, nil
+}
+
+func (s *Service) admitMember(tx *gorm.DB, caller model.User, parent model.Campaign, invitation model.StaffInvitation) error {
+	now := s.clock.Now()
+	switch {
+	case invitation.AcceptedBy != nil && *invitation.AcceptedBy == caller.ID:
+		return nil
+	case invitation.AcceptedBy != nil || !now.Before(invitation.ExpiresAt):
+		return apperror.Invalid("staff_invitation_expired", "the invitation is used or past its expiry")
+	case caller.ID == parent.OwnerID && parent.IsManagedBy(caller):
+		// An organizer who tries their own link does not use it up.
+		return nil
+	}
+	member := model.StaffMember{UserID: caller.ID, CampaignID: parent.ID, CreatedAt: now}
+	if err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&member).Error; err != nil {
+		return err
+	}
+	return tx.Model(&invitation).Update("accepted_by", caller.ID).Error
+}
+
+// RevokeInvitation voids an invitation. Whoever has accepted it stays on the staff.
+func (s *Service) RevokeInvitation(ctx context.Context, caller model.User, id uuid.UUID) error {
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		var invitation model.StaffInvitation
+		if err := tx.Take(&invitation, "id = ?", id).Error; err != nil {
+			return err
+		}
+		if _, err := campaign.LockManaged(tx, caller, invitation.CampaignID); err != nil {
+			return err
+		}
+		return tx.Delete(&invitation).Error
+	})
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return errInvitationNotFound
+	}
+	if err != nil {
+		return fmt.Errorf("revoke staff invitation: %w", err)
+	}
+	return nil
+}
+
+// PurgeInvitations deletes the invitations that expired over 30 days ago.
+func (s *Service) PurgeInvitations(ctx context.Context) error {
+	err := s.db.WithContext(ctx).Delete(&model.StaffInvitation{}, "expires_at <= ?", s.clock.Now().Add(-expiredRetention)).Error
+	if err != nil {
+		return fmt.Errorf("purge staff invitations: %w", err)
+	}
+	return nil
+}
+
+func (s *Service) checkLimit(tx *gorm.DB, campaignID uuid.UUID) error {
+	var memberCount, invitationCount int64
+	if err := tx.Model(&model.StaffMember{}).Where("campaign_id = ?", campaignID).Count(&memberCount).Error; err != nil {
+		return err
+	}
+	if err := s.queryOpenInvitations(tx, campaignID).Count(&invitationCount).Error; err != nil {
+		return err
+	}
+	if memberCount+invitationCount >= MaxCountPerCampaign {
+		return apperror.Invalid("staff_limit_reached", "%d members and %d open invitations reach the limit of %d",
+			memberCount, invitationCount, MaxCountPerCampaign)
+	}
+	return nil
+}
