@@ -3,10 +3,12 @@ import { writeLightingEnvironment } from './lightingEnvironment';
 import { writeLogo } from './logo';
 import { writeModelImages } from './modelImages';
 import { writeModels } from './models';
+import { writePictures } from './pictures';
 import { writePins } from './pins';
 
 await writeLogo();
 await writePins();
+await writePictures();
 await writeAppIcons();
 await writeModels();
 await writeModelImages();
