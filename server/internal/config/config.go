@@ -63,11 +63,14 @@ type Google struct {
 
 // Apple configures Sign in with Apple, which is off when ClientIDs is empty.
 type Apple struct {
-	// ClientIDs are the iOS bundle ID and the Services ID that Android uses.
+	// ClientIDs are the bundle IDs of the iOS apps.
 	ClientIDs  []string `env:"APPLE_CLIENT_IDS"`
 	TeamID     string   `env:"APPLE_TEAM_ID"`
 	KeyID      string   `env:"APPLE_KEY_ID"`
 	PrivateKey string   `env:"APPLE_PRIVATE_KEY"`
+	// ServicesID and RedirectURI are those of the web flow that Android uses.
+	ServicesID  string `env:"APPLE_SERVICES_ID"`
+	RedirectURI string `env:"APPLE_REDIRECT_URI"`
 }
 
 // Apps describes the published apps, for the landing page and the .well-known files.

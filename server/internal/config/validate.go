@@ -75,8 +75,11 @@ func (s SMTP) validate() error {
 
 func (a Apple) validate() error {
 	values := []string{strings.Join(a.ClientIDs, ""), a.TeamID, a.KeyID, a.PrivateKey}
-	return check(strings.Join(values, "") == "" || !slices.Contains(values, ""),
-		"APPLE_CLIENT_IDS, APPLE_TEAM_ID, APPLE_KEY_ID and APPLE_PRIVATE_KEY must be set together")
+	return errors.Join(
+		check(strings.Join(values, "") == "" || !slices.Contains(values, ""),
+			"APPLE_CLIENT_IDS, APPLE_TEAM_ID, APPLE_KEY_ID and APPLE_PRIVATE_KEY must be set together"),
+		check((a.ServicesID == "") == (a.RedirectURI == ""), "APPLE_SERVICES_ID and APPLE_REDIRECT_URI must be set together"),
+	)
 }
 
 func check(isValid bool, format string, args ...any) error {

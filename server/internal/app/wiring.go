@@ -1,0 +1,65 @@
+package app
+
+import (
+	"context"
+	"time"
+
+	"perambo.app/server/internal/account"
+	"perambo.app/server/internal/database"
+	"perambo.app/server/internal/httpapi"
+	"perambo.app/server/internal/jobs"
+	"perambo.app/server/internal/mail"
+	"perambo.app/server/internal/metrics"
+	"perambo.app/server/internal/ratelimit"
+	"perambo.app/server/internal/realtime"
+	"perambo.app/server/internal/session"
+	"perambo.app/server/internal/signin"
+)
+
+// wire builds every service, job and route.
+func (a *App) wire(_ context.Context) error {
+	db, clock, logger, settings := a.DB, a.Clock, a.options.Logger, a.options.Config
+	pool, err := db.DB()
+	if err != nil {
+		return err
+	}
+	a.Metrics = metrics.New(pool)
+	a.JobRunner = jobs.NewRunner(db, logger, a.Metrics)
+	a.Publisher = realtime.NewPublisher(db, logger)
+	a.Hub = realtime.NewHub(db, settings.Database.URL, logger, a.Metrics)
+	limiter := ratelimit.NewLimiter(db, clock, settings.SecretKey)
+
+	a.Sessions = session.NewService(db, clock, a.Publisher, settings.SecretKey)
+	a.Accounts = account.NewService(db, clock, a.Publisher, limiter, settings.PublicURL)
+	a.SignIn = signin.NewService(signin.Dependencies{
+		DB:        db,
+		Clock:     clock,
+		Limiter:   limiter,
+		Sessions:  a.Sessions,
+		Mail:      mail.NewSender(settings.SMTP),
+		Providers: a.options.Providers,
+		PublicURL: settings.PublicURL,
+	}, settings.SecretKey)
+
+	a.Jobs = []jobs.Job{
+		{Name: "purge-rate-limits", Interval: 10 * time.Minute, Run: limiter.PurgeExpired},
+		{Name: "purge-sessions", Interval: time.Hour, Run: a.Sessions.PurgeExpired},
+		{Name: "purge-sign-in-challenges", Interval: 10 * time.Minute, Run: a.SignIn.PurgeExpired},
+		{Name: "revoke-apple-grants", Interval: time.Minute, Run: a.SignIn.RevokeAppleGrants},
+	}
+
+	a.Router, err = httpapi.NewRouter(httpapi.Options{
+		Services:       a.Services,
+		Logger:         logger,
+		Metrics:        a.Metrics,
+		TrustedProxies: settings.TrustedProxies,
+		Middleware:     a.options.Middleware,
+	})
+	return err
+}
+
+// Initialize migrates the database and loads the data that every installation has. It is
+// idempotent, and safe on several instances at once.
+func (a *App) Initialize(ctx context.Context) error {
+	return database.Migrate(ctx, a.DB)
+}
