@@ -21,7 +21,8 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
   transform: {
-    '\\.(glb|hdr|ttf)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+    '\\.(glb|hdr|ttf)$':
+      '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [
     `node_modules/(?!(${untranspiledPackages.join('|')})/)`,
