@@ -1,14 +1,12 @@
-import { restoreStores } from '../../src/stores/stores';
 import { API_URL } from '../preview/apiUrl';
 import { createStorageServices } from '../preview/services/storage';
+import { storeSession } from '../storeSession';
 import { Section } from './fields';
 import { devApi, useDevList } from './useDevList';
 
-async function storeSession(email: string) {
+async function storeTestLogin(email: string) {
   const session = await devApi.createSession({ email });
-  const stores = await restoreStores(createStorageServices(localStorage));
-  stores.session.getState().endSession();
-  stores.session.getState().startSession(session);
+  await storeSession(createStorageServices(localStorage), session);
 }
 
 export function LoginsSection({
@@ -25,7 +23,7 @@ export function LoginsSection({
           key={email}
           className="row"
           title={email}
-          onClick={() => storeSession(email).then(onSessionChange)}
+          onClick={() => storeTestLogin(email).then(onSessionChange)}
         >
           {displayName} <small>{role}</small>
         </button>
