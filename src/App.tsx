@@ -3,6 +3,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { QueryProvider } from './api/QueryProvider';
 import { AppProviders } from './AppProviders';
+import { DeviceTasks } from './background/DeviceTasks';
 import { RootNavigator } from './navigation/RootNavigator';
 import { CrashScreen } from './screens/Crash/CrashScreen';
 import type { Services } from './services/services';
@@ -22,6 +23,7 @@ export function App({ services }: { services: Services }) {
   return (
     <GestureHandlerRootView>
       <AppProviders services={services} stores={stores}>
+        <DeviceTasks />
         <QueryProvider>
           <ErrorBoundary FallbackComponent={CrashScreen}>
             <RootNavigator />

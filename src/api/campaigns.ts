@@ -1,16 +1,19 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useApi } from './ApiContext';
-import { readBody } from './client';
+import { readBody, type ApiClient } from './client';
 import { queryKeys } from './queryKeys';
 
-/** Not persisted, because it can be a draft. A membership holds its campaign offline. */
-export function useCampaignQuery(slug: string) {
-  const api = useApi();
-  return useQuery({
+export function createCampaignQuery(api: ApiClient, slug: string) {
+  return queryOptions({
     queryKey: queryKeys.campaignBySlug(slug),
     queryFn: ({ signal }) =>
       readBody(
         api.GET('/campaigns/{slug}', { params: { path: { slug } }, signal }),
       ),
   });
+}
+
+/** Not persisted, because it can be a draft. A membership holds its campaign offline. */
+export function useCampaignQuery(slug: string) {
+  return useQuery(createCampaignQuery(useApi(), slug));
 }

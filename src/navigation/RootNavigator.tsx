@@ -7,13 +7,13 @@ import { useMemo } from 'react';
 import { SessionTasks } from '../background/SessionTasks';
 import { useTheme } from '../libs/theme';
 import { useServices } from '../services/ServicesContext';
-import { useOptionalUser } from '../stores/StoresContext';
+import { useOptionalUser, usePreferences } from '../stores/StoresContext';
 import { accountScreens } from './routes/account';
 import { matchDayScreens } from './routes/matchDay';
 import { organizerScreens } from './routes/organizer';
 import { playScreens } from './routes/play';
 import { playerScreens } from './routes/player';
-import { signInScreens } from './routes/signIn';
+import { onboardingScreens, signInScreens } from './routes/signIn';
 import { Stack } from './Stack';
 
 function useNavigationTheme() {
@@ -28,9 +28,28 @@ function useNavigationTheme() {
   }, [name, colors]);
 }
 
+function selectScreens(isSignedIn: boolean, hasSeenPermissions: boolean) {
+  if (!isSignedIn) {
+    return signInScreens;
+  }
+  if (!hasSeenPermissions) {
+    return onboardingScreens;
+  }
+  return (
+    <>
+      {accountScreens}
+      {playerScreens}
+      {playScreens}
+      {organizerScreens}
+      {matchDayScreens}
+    </>
+  );
+}
+
 export function RootNavigator() {
   const { splash } = useServices();
   const isSignedIn = useOptionalUser() !== null;
+  const hasSeenPermissions = usePreferences(state => state.hasSeenPermissions);
 
   return (
     <NavigationContainer
@@ -39,17 +58,7 @@ export function RootNavigator() {
       onReady={splash.hideSplash}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {isSignedIn ? (
-          <>
-            {accountScreens}
-            {playerScreens}
-            {playScreens}
-            {organizerScreens}
-            {matchDayScreens}
-          </>
-        ) : (
-          signInScreens
-        )}
+        {selectScreens(isSignedIn, hasSeenPermissions)}
       </Stack.Navigator>
       {isSignedIn && <SessionTasks />}
     </NavigationContainer>

@@ -9,6 +9,11 @@ import { PrizesScreen } from '../screens/Prizes/PrizesScreen';
 import { useCurrentUser } from '../stores/StoresContext';
 import { TabBar } from './TabBar';
 import type { TabRoutes } from './types';
+import {
+  useOpenNotifications,
+  useOpenPendingLink,
+  useOpenSignInLink,
+} from './usePendingLinks';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -16,6 +21,9 @@ const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function TabNavigator() {
   const { role } = useCurrentUser();
+  useOpenSignInLink();
+  useOpenPendingLink();
+  useOpenNotifications();
 
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>

@@ -16,12 +16,15 @@ export interface PreferencesStore {
   hasSeenSafetyNotice: boolean;
   /** A link that opens as soon as the user is signed in. */
   pendingLink: DestinationLink | null;
+  /** The token of a received sign-in link. It is a credential, so it is not persisted. */
+  pendingSignInToken: string | null;
   changeSettings(settings: Partial<Settings>): void;
   /** Keeps `unsyncedSettings` if it changed after `sentSettings` was sent. */
   markSettingsSynced(sentSettings: Partial<Settings>): void;
   markPermissionsSeen(): void;
   markSafetyNoticeSeen(): void;
   setPendingLink(link: DestinationLink | null): void;
+  setPendingSignInToken(token: string | null): void;
   /** Forgets everything about `user` except the theme and language on screen. */
   forgetUser(user: User): void;
 }
@@ -35,6 +38,7 @@ export function createPreferencesStore(storage: StorageService) {
         hasSeenPermissions: false,
         hasSeenSafetyNotice: false,
         pendingLink: null,
+        pendingSignInToken: null,
         changeSettings: settings =>
           set({ unsyncedSettings: { ...get().unsyncedSettings, ...settings } }),
         markSettingsSynced(sentSettings) {
@@ -45,6 +49,8 @@ export function createPreferencesStore(storage: StorageService) {
         markPermissionsSeen: () => set({ hasSeenPermissions: true }),
         markSafetyNoticeSeen: () => set({ hasSeenSafetyNotice: true }),
         setPendingLink: pendingLink => set({ pendingLink }),
+        setPendingSignInToken: pendingSignInToken =>
+          set({ pendingSignInToken }),
         forgetUser(user) {
           const { locale, theme } = { ...user, ...get().unsyncedSettings };
           set({
@@ -54,7 +60,14 @@ export function createPreferencesStore(storage: StorageService) {
           });
         },
       }),
-      createStorePersistOptions(storage, 'preferences', 1),
+      {
+        ...createStorePersistOptions<PreferencesStore>(
+          storage,
+          'preferences',
+          1,
+        ),
+        partialize: state => ({ ...state, pendingSignInToken: null }),
+      },
     ),
   );
 }

@@ -1,4 +1,4 @@
-import { createStore } from 'zustand';
+import { createStore, type StoreApi } from 'zustand';
 import { persist } from 'zustand/middleware';
 import type { Session, User } from '../api/types';
 import type { StorageService } from '../services/storage.service';
@@ -43,4 +43,17 @@ export function createSessionStore(secureStorage: StorageService) {
       createStorePersistOptions(secureStorage, 'session', 1),
     ),
   );
+}
+
+/** Reports the user of a session that ended, expired or was replaced by another user's. */
+export function subscribeToUserExit(
+  store: StoreApi<SessionStore>,
+  listener: (user: User) => void,
+) {
+  return store.subscribe(({ current }, { current: previous }) => {
+    const userId = current.status === 'signedIn' ? current.user.id : null;
+    if (previous.status === 'signedIn' && previous.user.id !== userId) {
+      listener(previous.user);
+    }
+  });
 }

@@ -2,7 +2,7 @@ import type { Services } from '../services/services';
 import { createCompletionQueueStore } from './completionQueueStore';
 import { createPreferencesStore } from './preferencesStore';
 import { createServerClockStore } from './serverClockStore';
-import { createSessionStore } from './sessionStore';
+import { createSessionStore, subscribeToUserExit } from './sessionStore';
 
 type StorageServices = Pick<Services, 'storage' | 'secureStorage'>;
 
@@ -29,10 +29,6 @@ export async function restoreStores(
     ...Object.values(persistedStores).map(store => store.persist.rehydrate()),
   ]);
 
-  stores.session.subscribe(({ current }, { current: previous }) => {
-    if (previous.status === 'signedIn' && current.status !== 'signedIn') {
-      stores.preferences.getState().forgetUser(previous.user);
-    }
-  });
+  subscribeToUserExit(stores.session, stores.preferences.getState().forgetUser);
   return stores;
 }
