@@ -27,6 +27,7 @@ function buildNotification(message: PushMessage): Notification {
     title: message.title,
     body: message.body,
     data: message.data ?? {},
+    ios: { sound: 'default' },
     android: {
       channelId: CHANNEL_ID,
       smallIcon: 'ic_notification',
@@ -100,6 +101,7 @@ export function createPushService(): PushService {
         id: CHANNEL_ID,
         name: channelName,
         importance: AndroidImportance.HIGH,
+        sound: 'default',
       });
     },
 
