@@ -1,13 +1,16 @@
 import { act } from '@testing-library/react-native';
 import { buildRedemption, buildReward } from '../testing/fixtures';
 import { buildProblem, failConnection } from '../testing/mockApi';
-import { renderHookWithProviders } from '../testing/renderWithProviders';
+import {
+  renderHookWithProviders,
+  type EnvironmentOptions,
+} from '../testing/renderWithProviders';
 import { useClaimMutation } from './claims';
 
 const CLAIM = 'POST /rewards/reward-1/claim';
 const claimResult = { redemption: buildRedemption(), coinBalance: 50 };
 
-async function renderClaim(options) {
+async function renderClaim(options: EnvironmentOptions) {
   const view = await renderHookWithProviders(
     () => useClaimMutation(buildReward()),
     options,

@@ -1,0 +1,7 @@
+import type { Campaign } from '../../api/types';
+
+export interface JoinContext {
+  campaign: Campaign;
+  isMember: boolean;
+  referralToken?: string;
+}
