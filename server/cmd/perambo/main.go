@@ -40,6 +40,7 @@ var commands = []command{
 	{name: "serve", summary: "Migrate the database, then serve the API", run: serve},
 	{name: "migrate", summary: "Apply the pending migrations", run: migrate},
 	{name: "admin grant", parameters: []string{"EMAIL"}, summary: "Make a user an admin, creating the user if absent", run: grantAdmin},
+	{name: "ledger verify", summary: "Check every balance and stock count against its records", run: verifyLedger},
 }
 
 func main() {

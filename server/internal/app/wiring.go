@@ -5,19 +5,29 @@ import (
 	"time"
 
 	"perambo.app/server/internal/account"
+	"perambo.app/server/internal/campaign"
+	"perambo.app/server/internal/completion"
 	"perambo.app/server/internal/database"
+	"perambo.app/server/internal/demo"
+	"perambo.app/server/internal/drop"
 	"perambo.app/server/internal/httpapi"
 	"perambo.app/server/internal/jobs"
 	"perambo.app/server/internal/mail"
+	"perambo.app/server/internal/media"
+	"perambo.app/server/internal/membership"
 	"perambo.app/server/internal/metrics"
+	"perambo.app/server/internal/place"
 	"perambo.app/server/internal/ratelimit"
 	"perambo.app/server/internal/realtime"
+	"perambo.app/server/internal/referral"
+	"perambo.app/server/internal/reward"
 	"perambo.app/server/internal/session"
 	"perambo.app/server/internal/signin"
+	"perambo.app/server/internal/staff"
 )
 
 // wire builds every service, job and route.
-func (a *App) wire(_ context.Context) error {
+func (a *App) wire(ctx context.Context) error {
 	db, clock, logger, settings := a.DB, a.Clock, a.options.Logger, a.options.Config
 	pool, err := db.DB()
 	if err != nil {
@@ -41,7 +51,27 @@ func (a *App) wire(_ context.Context) error {
 		PublicURL: settings.PublicURL,
 	}, settings.SecretKey)
 
+	bucket, err := media.OpenBucket(ctx, settings.MediaBucketURL)
+	if err != nil {
+		return err
+	}
+	a.closers = append(a.closers, bucket)
+	a.Media = media.NewService(db, clock, bucket, settings.PublicURL)
+	a.Places = place.NewService(db)
+
+	a.Campaigns = campaign.NewService(db, clock, a.Publisher, a.Media, a.Places)
+	a.Drops = drop.NewService(db, clock, a.Publisher, a.Media)
+	a.Demo = demo.NewService(db, clock, a.Media)
+	a.Completions = completion.NewService(db, clock, a.Publisher)
+	a.Rewards = reward.NewService(db, clock, a.Publisher, a.Media, limiter)
+	a.Referrals = referral.NewService(db, clock, a.Media, settings.SecretKey)
+	a.Memberships = membership.NewService(db, clock, a.Publisher, a.Demo, a.Referrals, a.Rewards)
+	a.Staff = staff.NewService(db, clock, a.Publisher, settings.SecretKey)
+
 	a.Jobs = []jobs.Job{
+		{Name: "refund-expired-redemptions", Interval: 5 * time.Second, Run: a.Rewards.RefundExpired},
+		{Name: "purge-referral-hashes", Interval: time.Hour, Run: a.Referrals.PurgeHashes},
+		{Name: "purge-staff-invitations", Interval: time.Hour, Run: a.Staff.PurgeInvitations},
 		{Name: "purge-rate-limits", Interval: 10 * time.Minute, Run: limiter.PurgeExpired},
 		{Name: "purge-sessions", Interval: time.Hour, Run: a.Sessions.PurgeExpired},
 		{Name: "purge-sign-in-challenges", Interval: 10 * time.Minute, Run: a.SignIn.PurgeExpired},
@@ -61,5 +91,11 @@ func (a *App) wire(_ context.Context) error {
 // Initialize migrates the database and loads the data that every installation has. It is
 // idempotent, and safe on several instances at once.
 func (a *App) Initialize(ctx context.Context) error {
-	return database.Migrate(ctx, a.DB)
+	if err := database.Migrate(ctx, a.DB); err != nil {
+		return err
+	}
+	if err := a.Places.LoadBundled(ctx); err != nil {
+		return err
+	}
+	return a.Demo.Install(ctx)
 }

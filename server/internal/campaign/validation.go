@@ -3,7 +3,6 @@ package campaign
 import (
 	"fmt"
 	"time"
-	_ "time/tzdata" // Time zones must validate on hosts without a zone database.
 
 	"gorm.io/gorm"
 

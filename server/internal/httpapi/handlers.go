@@ -6,10 +6,20 @@ import (
 
 	"perambo.app/server/api"
 	"perambo.app/server/internal/account"
+	"perambo.app/server/internal/campaign"
 	"perambo.app/server/internal/clock"
+	"perambo.app/server/internal/completion"
+	"perambo.app/server/internal/demo"
+	"perambo.app/server/internal/drop"
+	"perambo.app/server/internal/media"
+	"perambo.app/server/internal/membership"
+	"perambo.app/server/internal/place"
 	"perambo.app/server/internal/realtime"
+	"perambo.app/server/internal/referral"
+	"perambo.app/server/internal/reward"
 	"perambo.app/server/internal/session"
 	"perambo.app/server/internal/signin"
+	"perambo.app/server/internal/staff"
 )
 
 // Services are what the handlers call. The app package builds them.
@@ -18,10 +28,20 @@ type Services struct {
 	DB        *gorm.DB
 	PublicURL string
 
-	Accounts *account.Service
-	Hub      *realtime.Hub
-	Sessions *session.Service
-	SignIn   *signin.Service
+	Accounts    *account.Service
+	Campaigns   *campaign.Service
+	Completions *completion.Service
+	Demo        *demo.Service
+	Drops       *drop.Service
+	Hub         *realtime.Hub
+	Media       *media.Service
+	Memberships *membership.Service
+	Places      *place.Service
+	Referrals   *referral.Service
+	Rewards     *reward.Service
+	Sessions    *session.Service
+	SignIn      *signin.Service
+	Staff       *staff.Service
 }
 
 // handlers implements api.ServerInterface, with one file per resource.

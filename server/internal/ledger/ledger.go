@@ -24,6 +24,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"perambo.app/server/internal/database"
 	"perambo.app/server/internal/model"
 )
 
@@ -68,9 +69,7 @@ func writeBalance(db *gorm.DB, statement string, args map[string]any) (int, erro
 	var balance int
 	result := db.Raw(statement, args).Scan(&balance)
 	switch {
-	case errors.Is(result.Error, gorm.ErrDuplicatedKey),
-		errors.Is(result.Error, gorm.ErrCheckConstraintViolated),
-		errors.Is(result.Error, gorm.ErrForeignKeyViolated):
+	case database.GetConstraintName(result.Error) != "":
 		return 0, fmt.Errorf("%w: %w", ErrConflict, result.Error)
 	case result.Error != nil:
 		return 0, fmt.Errorf("write ledger: %w", result.Error)
