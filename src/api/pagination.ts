@@ -1,3 +1,5 @@
+import type { InfiniteData } from '@tanstack/react-query';
+
 interface Page<Item> {
   items: Item[];
   nextCursor?: string;
@@ -15,4 +17,14 @@ export async function fetchAllPages<Item>(
     cursor = page.nextCursor;
   } while (cursor);
   return items;
+}
+
+/** The `useInfiniteQuery` options that follow `nextCursor` and flatten the pages into one array. */
+export function createPagingOptions<Item>() {
+  return {
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page: Page<Item>) => page.nextCursor,
+    select: ({ pages }: InfiniteData<Page<Item>>) =>
+      pages.flatMap(page => page.items),
+  };
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -19,6 +19,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Pass `false` when the content is a virtualized list, a map or a camera. */
   scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
   /** Applies the screen margin and a gap between children. */
   padded?: boolean;
   /** The safe-area edges to inset; a tab screen omits `bottom`. */
@@ -33,6 +34,7 @@ export function Screen({
   header,
   footer,
   scroll = true,
+  scrollRef,
   padded = true,
   edges = ['top', 'bottom'],
   onRefresh,
@@ -60,6 +62,7 @@ export function Screen({
         {header}
         {scroll ? (
           <ScrollView
+            ref={scrollRef}
             contentContainerStyle={[styles.scrollContent, layoutStyle]}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
