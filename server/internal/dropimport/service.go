@@ -18,10 +18,10 @@ import (
 	"perambo.app/server/internal/realtime"
 )
 
-// Result counts the rows of an import. It is also the body of the response to a repeated key.
+// Result counts the rows of an import.
 type Result struct {
-	ImportedCount int `json:"importedCount"`
-	SkippedCount  int `json:"skippedCount"`
+	ImportedCount int
+	SkippedCount  int
 }
 
 // dropImport records a finished import, so that a retry saves nothing.

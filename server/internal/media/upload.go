@@ -41,18 +41,11 @@ type normalizedFile struct {
 	imageSize   image.Point
 }
 
-// AuthorizeUpload fails with forbidden if a player asks to upload anything but a moment photo.
-func AuthorizeUpload(caller model.User, purpose model.MediaPurpose) error {
-	if caller.Role == model.RolePlayer && purpose != model.PurposeMoment {
-		return apperror.Forbidden("forbidden", "a player cannot upload purpose %q", purpose)
-	}
-	return nil
-}
-
 // Store validates and normalizes content, and stores it within the caller's quota.
+// A player may store only moment photos.
 func (s *Service) Store(ctx context.Context, caller model.User, purpose model.MediaPurpose, content *TemporaryFile) (Upload, error) {
-	if err := AuthorizeUpload(caller, purpose); err != nil {
-		return Upload{}, err
+	if caller.Role == model.RolePlayer && purpose != model.PurposeMoment {
+		return Upload{}, apperror.Forbidden("forbidden", "a player cannot upload purpose %q", purpose)
 	}
 	normalized, err := s.normalize(ctx, purpose, content.newReader())
 	if err != nil {

@@ -14,9 +14,12 @@ import (
 	"perambo.app/server/internal/clock"
 	"perambo.app/server/internal/database/databasetest"
 	"perambo.app/server/internal/geo"
+	"perambo.app/server/internal/model"
 	"perambo.app/server/internal/place"
 	"perambo.app/server/internal/place/geonames"
 )
+
+var organizer = model.User{Role: model.RoleOrganizer}
 
 var stadium = geonames.Record{
 	ID: 1, Name: "Estádio do Tejo", AlternateNames: []string{"Tagus Arena"}, Point: geo.Point{Lat: 38.75, Lng: -9.18},
@@ -38,7 +41,7 @@ func importDump(t *testing.T, service *place.Service, fileName string, content [
 
 func search(t testing.TB, service *place.Service, query string) []place.Place {
 	t.Helper()
-	places, err := service.Search(t.Context(), query)
+	places, err := service.Search(t.Context(), organizer, query)
 	require.NoError(t, err)
 	return places
 }
@@ -88,7 +91,7 @@ func TestBundledPlaces(t *testing.T) {
 
 func TestSearchRejectsAShortLink(t *testing.T) {
 	t.Parallel()
-	_, err := newService(t).Search(t.Context(), "https://maps.app.goo.gl/AbCdEf123")
+	_, err := newService(t).Search(t.Context(), organizer, "https://maps.app.goo.gl/AbCdEf123")
 
 	assert.Equal(t, "short_link_unsupported", apperror.GetCode(err))
 }

@@ -3,7 +3,6 @@ package poster
 
 import (
 	"context"
-	"fmt"
 	"image"
 
 	"github.com/google/uuid"
@@ -11,8 +10,10 @@ import (
 
 	"perambo.app/server/internal/campaign"
 	"perambo.app/server/internal/clock"
+	"perambo.app/server/internal/link"
 	"perambo.app/server/internal/media"
 	"perambo.app/server/internal/model"
+	"perambo.app/server/internal/reward"
 )
 
 const (
@@ -41,11 +42,9 @@ func (s *Service) Render(ctx context.Context, caller model.User, campaignID uuid
 	if err != nil {
 		return nil, err
 	}
-	var rewards []model.Reward
-	err = db.Where("campaign_id = ? AND expires_at > ? AND claimed < stock", campaignID, s.clock.Now()).
-		Order("cost DESC, id").Find(&rewards).Error
+	rewards, err := reward.ListAvailable(db, campaignID, s.clock.Now())
 	if err != nil {
-		return nil, fmt.Errorf("list rewards for poster: %w", err)
+		return nil, err
 	}
 
 	prizes := make([]prize, min(len(rewards), maxPrizeCount))
@@ -56,5 +55,5 @@ func (s *Service) Render(ctx context.Context, caller model.User, campaignID uuid
 			return nil, err
 		}
 	}
-	return renderPoster(managed, s.publicURL+"/c/"+managed.Slug, prizes, len(rewards), locale, s.clock.Now())
+	return renderPoster(managed, link.BuildCampaignURL(s.publicURL, managed.Slug), prizes, len(rewards), locale, s.clock.Now())
 }

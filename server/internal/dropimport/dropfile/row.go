@@ -12,8 +12,7 @@ import (
 )
 
 const (
-	defaultCoins   = 10
-	defaultRadiusM = 40
+	defaultCoins = 10
 	// maxTitleByteCount is far above any valid title. It bounds a preview whose rows share one title.
 	maxTitleByteCount = 500
 )
@@ -68,7 +67,7 @@ func newRow(number int, values map[field]string) Row {
 		}
 	}
 	row.Coins = row.readWholeNumber(fieldCoins, values[fieldCoins], defaultCoins)
-	row.RadiusM = row.readWholeNumber(fieldRadius, values[fieldRadius], defaultRadiusM)
+	row.RadiusM = row.readWholeNumber(fieldRadius, values[fieldRadius], model.DefaultDropRadiusM)
 	return row
 }
 
