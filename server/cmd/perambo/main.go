@@ -40,6 +40,7 @@ var commands = []command{
 	{name: "serve", summary: "Migrate the database, then serve the API", run: serve},
 	{name: "migrate", summary: "Apply the pending migrations", run: migrate},
 	{name: "admin grant", parameters: []string{"EMAIL"}, summary: "Make a user an admin, creating the user if absent", run: grantAdmin},
+	{name: "places import", parameters: []string{"FILE"}, summary: "Add the places of a GeoNames dump (.txt or .zip)", run: importPlaces},
 	{name: "ledger verify", summary: "Check every balance and stock count against its records", run: verifyLedger},
 }
 

@@ -10,6 +10,7 @@ import (
 	"perambo.app/server/internal/database"
 	"perambo.app/server/internal/demo"
 	"perambo.app/server/internal/drop"
+	"perambo.app/server/internal/dropimport"
 	"perambo.app/server/internal/httpapi"
 	"perambo.app/server/internal/jobs"
 	"perambo.app/server/internal/mail"
@@ -17,13 +18,17 @@ import (
 	"perambo.app/server/internal/membership"
 	"perambo.app/server/internal/metrics"
 	"perambo.app/server/internal/place"
+	"perambo.app/server/internal/playerflag"
+	"perambo.app/server/internal/poster"
 	"perambo.app/server/internal/ratelimit"
 	"perambo.app/server/internal/realtime"
 	"perambo.app/server/internal/referral"
+	"perambo.app/server/internal/report"
 	"perambo.app/server/internal/reward"
 	"perambo.app/server/internal/session"
 	"perambo.app/server/internal/signin"
 	"perambo.app/server/internal/staff"
+	"perambo.app/server/internal/web"
 )
 
 // wire builds every service, job and route.
@@ -68,7 +73,15 @@ func (a *App) wire(ctx context.Context) error {
 	a.Memberships = membership.NewService(db, clock, a.Publisher, a.Demo, a.Referrals, a.Rewards)
 	a.Staff = staff.NewService(db, clock, a.Publisher, settings.SecretKey)
 
+	a.DropImports = dropimport.NewService(db, a.Publisher, a.Drops)
+	a.PlayerFlags = playerflag.NewService(db, clock)
+	a.Posters = poster.NewService(db, clock, a.Media, settings.PublicURL)
+	a.Reports = report.NewService(db, clock)
+
 	a.Jobs = []jobs.Job{
+		{Name: "scan-for-player-flags", Interval: time.Minute, Run: a.PlayerFlags.Scan},
+		{Name: "purge-ownerless-photos", Interval: 15 * time.Second, Run: a.Media.PurgeOwnerlessPhotos},
+		{Name: "purge-unused-media", Interval: time.Hour, Run: a.Media.PurgeUnused},
 		{Name: "refund-expired-redemptions", Interval: 5 * time.Second, Run: a.Rewards.RefundExpired},
 		{Name: "purge-referral-hashes", Interval: time.Hour, Run: a.Referrals.PurgeHashes},
 		{Name: "purge-staff-invitations", Interval: time.Hour, Run: a.Staff.PurgeInvitations},
@@ -85,7 +98,20 @@ func (a *App) wire(ctx context.Context) error {
 		TrustedProxies: settings.TrustedProxies,
 		Middleware:     a.options.Middleware,
 	})
-	return err
+	if err != nil {
+		return err
+	}
+	web.Site{
+		PublicURL:    settings.PublicURL,
+		SupportEmail: settings.SMTP.From,
+		Apps:         settings.Apps,
+		Clock:        clock,
+		DB:           db,
+		Campaigns:    a.Campaigns,
+		Media:        a.Media,
+		Referrals:    a.Referrals,
+	}.Register(a.Router)
+	return nil
 }
 
 // Initialize migrates the database and loads the data that every installation has. It is

@@ -11,11 +11,15 @@ import (
 	"perambo.app/server/internal/completion"
 	"perambo.app/server/internal/demo"
 	"perambo.app/server/internal/drop"
+	"perambo.app/server/internal/dropimport"
 	"perambo.app/server/internal/media"
 	"perambo.app/server/internal/membership"
 	"perambo.app/server/internal/place"
+	"perambo.app/server/internal/playerflag"
+	"perambo.app/server/internal/poster"
 	"perambo.app/server/internal/realtime"
 	"perambo.app/server/internal/referral"
+	"perambo.app/server/internal/report"
 	"perambo.app/server/internal/reward"
 	"perambo.app/server/internal/session"
 	"perambo.app/server/internal/signin"
@@ -33,11 +37,15 @@ type Services struct {
 	Completions *completion.Service
 	Demo        *demo.Service
 	Drops       *drop.Service
+	DropImports *dropimport.Service
 	Hub         *realtime.Hub
 	Media       *media.Service
 	Memberships *membership.Service
 	Places      *place.Service
+	PlayerFlags *playerflag.Service
+	Posters     *poster.Service
 	Referrals   *referral.Service
+	Reports     *report.Service
 	Rewards     *reward.Service
 	Sessions    *session.Service
 	SignIn      *signin.Service
