@@ -6,3 +6,4 @@ export { API_URL } from './environment';
 export { test } from './fixtures';
 export type { Phone } from './Phone';
 export * from './players';
+export * from './signIn';

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useServices } from '../services/ServicesContext';
-import { useStores } from '../stores/StoresContext';
+import { useCurrentUser, useStores } from '../stores/StoresContext';
 import { useApi } from './ApiContext';
 import { readBody } from './client';
 
@@ -24,10 +24,16 @@ export function useExportAccountMutation() {
 /** Deletion unmounts the calling screen, so `onDeleted` cannot be an option of `mutate`. */
 export function useDeleteAccountMutation(onDeleted: () => void) {
   const api = useApi();
-  const { session } = useStores();
+  const { crashReports } = useServices();
+  const { session, completionQueue } = useStores();
+  const userId = useCurrentUser().id;
   return useMutation({
     mutationFn: () => api.DELETE('/me'),
-    onSuccess: () => {
+    onSuccess: async () => {
+      await completionQueue
+        .getState()
+        .deleteUserQueue(userId)
+        .catch(crashReports.recordError);
       session.getState().endSession();
       onDeleted();
     },

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSignOut } from '../../api/signIn';
-import { Button, ConfirmDialog } from '../../components';
+import { Banner, Button, ConfirmDialog } from '../../components';
+import { useCompletionQueue } from '../../stores/useCompletionQueue';
 
 export function SignOutButton() {
   const { t } = useTranslation('account');
   const signOut = useSignOut();
+  const queuedCount = useCompletionQueue().pending.length;
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -22,8 +24,18 @@ export function SignOutButton() {
         message={t('signOut.message')}
         confirmLabel={t('signOut.action')}
         onConfirm={signOut}
+        destructive={queuedCount > 0}
         onCancel={() => setIsConfirming(false)}
-      />
+      >
+        {queuedCount > 0 && (
+          <Banner
+            tone="accent"
+            icon="cloud-upload-outline"
+            title={t('signOut.queued', { count: queuedCount })}
+            message={t('signOut.queuedMessage')}
+          />
+        )}
+      </ConfirmDialog>
     </>
   );
 }

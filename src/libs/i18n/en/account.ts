@@ -55,6 +55,10 @@ export const account = {
     title: 'Sign out?',
     message:
       'Your coins and prizes stay in your account. You’ll need a connection to sign in again.',
+    queued_one: '{{count, number}} drop hasn’t been sent yet',
+    queued_other: '{{count, number}} drops haven’t been sent yet',
+    queuedMessage:
+      'To get those coins, sign in again on this phone within 24 hours of collecting them.',
   },
   deletion: {
     action: 'Delete account',

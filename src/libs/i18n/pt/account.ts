@@ -55,6 +55,12 @@ export const account = {
     title: 'Sair da conta?',
     message:
       'Suas moedas e seus prêmios ficam na sua conta. Você vai precisar de conexão para entrar de novo.',
+    queued_zero: '{{count, number}} drops ainda não foram enviados',
+    queued_one: '{{count, number}} drop ainda não foi enviado',
+    queued_many: '{{count, number}} de drops ainda não foram enviados',
+    queued_other: '{{count, number}} drops ainda não foram enviados',
+    queuedMessage:
+      'Para receber essas moedas, entre de novo neste celular em até 24 horas após a coleta.',
   },
   deletion: {
     action: 'Excluir conta',
