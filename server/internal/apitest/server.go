@@ -8,6 +8,7 @@ import (
 	"maps"
 	"net"
 	"net/http"
+	"net/http/httptest"
 	"net/url"
 	"path/filepath"
 	"slices"
@@ -15,6 +16,7 @@ import (
 	"sync"
 	"testing"
 
+	"github.com/gofiber/fiber/v3"
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -50,8 +52,7 @@ type Server struct {
 	Stop func()
 
 	t          testing.TB
-	providers  identity.Providers
-	logger     *slog.Logger
+	options    app.Options
 	httpClient *http.Client
 }
 
@@ -65,12 +66,17 @@ func WithEnvironment(variables map[string]string) Option {
 
 // WithProviders turns on Google and Apple sign-in.
 func WithProviders(providers identity.Providers) Option {
-	return func(server *Server) { server.providers = providers }
+	return func(server *Server) { server.options.Providers = providers }
+}
+
+// WithMiddleware runs a handler before every route.
+func WithMiddleware(handler fiber.Handler) Option {
+	return func(server *Server) { server.options.Middleware = append(server.options.Middleware, handler) }
 }
 
 // WithLogger replaces the default logger, which shows warnings and errors in the test's output.
 func WithLogger(logger *slog.Logger) Option {
-	return func(server *Server) { server.logger = logger }
+	return func(server *Server) { server.options.Logger = logger }
 }
 
 // NewServer starts an instance on a migrated, otherwise empty database. Call it once per test; the
@@ -88,7 +94,7 @@ func NewServer(t testing.TB, options ...Option) *Server {
 		MediaDirectory: t.TempDir(),
 		Environment:    mailbox.GetEnvironment(),
 		t:              t,
-		logger:         slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
+		options:        app.Options{Logger: slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn}))},
 	}
 	maps.Copy(server.Environment, map[string]string{
 		"DATABASE_URL":             settings.URL,
@@ -150,6 +156,13 @@ func (s *Server) CountRows(table string) int {
 	return int(rowCount)
 }
 
+// ScrapeMetrics returns the instance's metrics in Prometheus's text format.
+func (s *Server) ScrapeMetrics() string {
+	recorder := httptest.NewRecorder()
+	s.Metrics.NewHandler().ServeHTTP(recorder, httptest.NewRequest(http.MethodGet, "/metrics", nil))
+	return recorder.Body.String()
+}
+
 func (s *Server) start(options []Option) {
 	s.t.Helper()
 	for _, apply := range options {
@@ -157,7 +170,8 @@ func (s *Server) start(options []Option) {
 	}
 	settings, err := config.Load(s.Environment)
 	require.NoError(s.t, err)
-	s.App, err = app.New(s.t.Context(), app.Options{Config: settings, Clock: s.Clock, Logger: s.logger, Providers: s.providers})
+	s.options.Config, s.options.Clock = settings, s.Clock
+	s.App, err = app.New(s.t.Context(), s.options)
 	require.NoError(s.t, err)
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	require.NoError(s.t, err)

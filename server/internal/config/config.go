@@ -25,10 +25,12 @@ type Config struct {
 	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 	// MediaBucketURL is a gocloud.dev/blob URL. Load sets it to ./data/media when it is empty.
 	MediaBucketURL string `env:"MEDIA_BUCKET_URL"`
-	SMTP           SMTP
-	Google         Google
-	Apple          Apple
-	Apps           Apps
+	// SupportEmail is the contact on the legal pages. Load sets it to the address of MAIL_FROM when it is empty.
+	SupportEmail string `env:"SUPPORT_EMAIL"`
+	SMTP         SMTP
+	Google       Google
+	Apple        Apple
+	Apps         Apps
 }
 
 // Database is all that the maintenance commands need.

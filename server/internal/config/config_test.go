@@ -29,6 +29,7 @@ func TestLoadAppliesSafeDefaults(t *testing.T) {
 	assert.Equal(t, "https://hunt.example.com", actual.PublicURL)
 	assert.Equal(t, config.TLSStartTLS, actual.SMTP.TLS)
 	assert.Regexp(t, `^file:///.*/data/media`, actual.MediaBucketURL)
+	assert.Equal(t, "hello@example.com", actual.SupportEmail)
 	assert.Empty(t, actual.TrustedProxies)
 	assert.Empty(t, actual.MetricsAddr)
 }
@@ -62,6 +63,7 @@ func TestLoadNamesAnInvalidVariable(t *testing.T) {
 		"SMTP_USERNAME":            "without-password",
 		"MAIL_FROM":                "Perambo",
 		"APPLE_CLIENT_IDS":         "without.the.key",
+		"SUPPORT_EMAIL":            "Help <help@example.com>",
 		"APP_STORE_URL":            "javascript:alert(1)",
 	} {
 		environment := newMinimalEnvironment()

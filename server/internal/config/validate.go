@@ -26,6 +26,9 @@ func (c *Config) normalize() error {
 			list[index] = strings.TrimSpace(item)
 		}
 	}
+	if sender, err := mail.ParseAddress(c.SMTP.From); err == nil && c.SupportEmail == "" {
+		c.SupportEmail = sender.Address
+	}
 	if c.MediaBucketURL == "" {
 		directory, err := filepath.Abs(defaultMediaDirectory)
 		if err != nil {
@@ -46,6 +49,7 @@ func (c *Config) validate() error {
 		check(!slices.ContainsFunc(c.TrustedProxies, isInvalidNetwork),
 			"TRUSTED_PROXIES must list IP addresses or CIDR ranges, got %q", c.TrustedProxies),
 		check(hasScheme(c.MediaBucketURL, "file", "s3"), "MEDIA_BUCKET_URL must start with file:// or s3://"),
+		check(c.SupportEmail == "" || isBareAddress(c.SupportEmail), "SUPPORT_EMAIL must be an email address without a name, got %q", c.SupportEmail),
 		c.SMTP.validate(),
 		c.Apple.validate(),
 		check(c.Apps.AppStoreURL == "" || hasScheme(c.Apps.AppStoreURL, "https"), "APP_STORE_URL must be an https URL"),
@@ -97,6 +101,11 @@ func hasScheme(rawURL string, schemes ...string) bool {
 func isOrigin(rawURL string) bool {
 	parsed, err := url.Parse(rawURL)
 	return err == nil && hasScheme(rawURL, "http", "https") && parsed.Host != "" && rawURL == parsed.Scheme+"://"+parsed.Host
+}
+
+func isBareAddress(address string) bool {
+	parsed, err := mail.ParseAddress(address)
+	return err == nil && parsed.Address == address
 }
 
 func isListenAddress(address string) bool {

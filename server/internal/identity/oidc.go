@@ -31,6 +31,7 @@ type oidcClient struct {
 	endpoints  Endpoints
 	audiences  []string
 	httpClient *http.Client
+	keySet     *oidc.RemoteKeySet
 	verifier   *oidc.IDTokenVerifier
 }
 
@@ -41,6 +42,7 @@ func newOIDCClient(endpoints Endpoints, audiences []string, clock clock.Clock) o
 		endpoints:  endpoints,
 		audiences:  audiences,
 		httpClient: httpClient,
+		keySet:     keySet,
 		// go-oidc compares a single client ID, so verifyIDToken checks the audience.
 		verifier: oidc.NewVerifier(endpoints.Issuer, keySet, &oidc.Config{SkipClientIDCheck: true, Now: clock.Now}),
 	}
@@ -49,6 +51,10 @@ func newOIDCClient(endpoints Endpoints, audiences []string, clock clock.Clock) o
 // verifyIDToken checks the signature, issuer, expiry, audience and nonce of rawToken. It returns
 // the profile and the audience.
 func (c oidcClient) verifyIDToken(ctx context.Context, rawToken, expectedNonce string) (Profile, string, error) {
+	// The verifier checks the signature too, but its error hides whether the keys could be fetched.
+	if _, err := c.keySet.VerifySignature(ctx, rawToken); err != nil {
+		return Profile{}, "", c.classifyError(err, "ID token")
+	}
 	token, err := c.verifier.Verify(ctx, rawToken)
 	if err != nil {
 		return Profile{}, "", c.classifyError(err, "ID token")

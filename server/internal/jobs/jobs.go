@@ -17,9 +17,9 @@ import (
 
 const (
 	runTimeout = 5 * time.Minute
-	// Each running job takes two pooled connections: one for its lock and one for its work. More than
-	// one may run, so that a hanging bucket does not hold up refunds.
-	maxConcurrentJobs = 2
+	// A running job takes two pooled connections, one for its lock and one for its work. Jobs may use
+	// half of the pool, so that a hanging bucket holds up neither refunds nor requests.
+	poolConnectionsPerJob = 4
 )
 
 // Job is periodic work. Run must be idempotent: it runs at start-up and after every Interval on
@@ -44,6 +44,11 @@ func NewRunner(db *gorm.DB, logger *slog.Logger, metrics *metrics.Metrics) *Runn
 
 // Schedule runs jobs until ctx is cancelled, then waits for the running ones to return.
 func (r *Runner) Schedule(ctx context.Context, jobs []Job) error {
+	pool, err := r.db.DB()
+	if err != nil {
+		return err
+	}
+	maxConcurrentJobs := uint(max(1, pool.Stats().MaxOpenConnections/poolConnectionsPerJob))
 	scheduler, err := gocron.NewScheduler(gocron.WithLimitConcurrentJobs(maxConcurrentJobs, gocron.LimitModeWait))
 	if err != nil {
 		return fmt.Errorf("create scheduler: %w", err)

@@ -266,7 +266,3 @@ func TestExpiredChallengesAndNoncesArePurged(t *testing.T) {
 	assert.Equal(t, 1, server.CountRows("sign_in_challenges"))
 	assert.Zero(t, server.CountRows("sign_in_nonces"))
 }
-
-func createNonce(server *apitest.Server) string {
-	return apitest.Decode[api.AuthNonce](server.NewClient().Post("/auth/nonce", nil), http.StatusCreated).Nonce
-}
