@@ -8,6 +8,7 @@ test('a test login in the control panel signs the app in', async ({ page }) => {
   const app = page.frameLocator('iframe[title="Perambo"]');
 
   await page.getByRole('button', { name: organizer.displayName }).click();
+  await app.getByRole('button', { name: 'Continue' }).click();
 
   await expect(app.getByRole('tab', { name: 'Organizer' })).toBeVisible();
 });
