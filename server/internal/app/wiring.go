@@ -8,6 +8,7 @@ import (
 	"perambo.app/server/internal/campaign"
 	"perambo.app/server/internal/completion"
 	"perambo.app/server/internal/database"
+	"perambo.app/server/internal/deletion"
 	"perambo.app/server/internal/demo"
 	"perambo.app/server/internal/drop"
 	"perambo.app/server/internal/dropimport"
@@ -71,6 +72,7 @@ func (a *App) wire(ctx context.Context) error {
 	a.Rewards = reward.NewService(db, clock, a.Publisher, a.Media, limiter)
 	a.Referrals = referral.NewService(db, clock, a.Media, settings.SecretKey)
 	a.Memberships = membership.NewService(db, clock, a.Publisher, a.Demo, a.Referrals, a.Rewards)
+	a.Deletion = deletion.NewService(db, a.Publisher, a.Memberships)
 	a.Staff = staff.NewService(db, clock, a.Publisher, settings.SecretKey)
 
 	a.DropImports = dropimport.NewService(db, a.Publisher, a.Drops)

@@ -33,6 +33,13 @@ func (h *handlers) UpdateCurrentUser(c fiber.Ctx) error {
 	return c.JSON(ToUser(profile))
 }
 
+func (h *handlers) DeleteCurrentUser(c fiber.Ctx) error {
+	if err := h.Deletion.DeleteUser(c.Context(), getUser(c)); err != nil {
+		return err
+	}
+	return c.SendStatus(fiber.StatusNoContent)
+}
+
 func (h *handlers) ExportCurrentUser(c fiber.Ctx) error {
 	sections, err := h.Accounts.Export(c.Context(), getUser(c).ID)
 	if err != nil {

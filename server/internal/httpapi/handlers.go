@@ -9,6 +9,7 @@ import (
 	"perambo.app/server/internal/campaign"
 	"perambo.app/server/internal/clock"
 	"perambo.app/server/internal/completion"
+	"perambo.app/server/internal/deletion"
 	"perambo.app/server/internal/demo"
 	"perambo.app/server/internal/drop"
 	"perambo.app/server/internal/dropimport"
@@ -35,6 +36,7 @@ type Services struct {
 	Accounts    *account.Service
 	Campaigns   *campaign.Service
 	Completions *completion.Service
+	Deletion    *deletion.Service
 	Demo        *demo.Service
 	Drops       *drop.Service
 	DropImports *dropimport.Service

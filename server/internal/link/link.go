@@ -1,4 +1,4 @@
-// Package link builds the links that open a campaign in the app.
+// Package link builds the links that open the app.
 package link
 
 // BuildCampaignURL returns the link that posters and QR codes carry.
@@ -14,4 +14,9 @@ func BuildInvitationURL(publicURL, slug, referralToken string) string {
 // BuildStaffInvitationURL returns the link that admits one person to the staff of a campaign.
 func BuildStaffInvitationURL(publicURL, token string) string {
 	return publicURL + "/staff/" + token
+}
+
+// BuildSignInURL returns the link of a sign-in mail.
+func BuildSignInURL(publicURL, token string) string {
+	return publicURL + "/sign-in?token=" + token
 }

@@ -16,6 +16,7 @@ import (
 	"perambo.app/server/internal/account"
 	"perambo.app/server/internal/apperror"
 	"perambo.app/server/internal/identity"
+	"perambo.app/server/internal/link"
 	"perambo.app/server/internal/mail"
 	"perambo.app/server/internal/model"
 	"perambo.app/server/internal/ratelimit"
@@ -64,7 +65,7 @@ func (s *Service) SendChallenge(ctx context.Context, clientIP, email string, loc
 		return fmt.Errorf("create sign-in challenge: %w", err)
 	}
 	message, err := mail.RenderSignIn(mail.SignIn{
-		To: email, Locale: challenge.Locale, Link: s.PublicURL + "/sign-in?token=" + token, Code: code, Lifetime: challengeLifetime,
+		To: email, Locale: challenge.Locale, Link: link.BuildSignInURL(s.PublicURL, token), Code: code, Lifetime: challengeLifetime,
 	})
 	if err != nil {
 		return err
