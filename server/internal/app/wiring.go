@@ -105,7 +105,7 @@ func (a *App) wire(ctx context.Context) error {
 	}
 	web.Site{
 		PublicURL:    settings.PublicURL,
-		SupportEmail: settings.SMTP.From,
+		SupportEmail: settings.SupportEmail,
 		Apps:         settings.Apps,
 		Clock:        clock,
 		DB:           db,
