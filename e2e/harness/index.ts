@@ -7,3 +7,5 @@ export { test } from './fixtures';
 export type { Phone } from './Phone';
 export * from './players';
 export * from './signIn';
+export * from './prizes';
+export * from './organizer';
