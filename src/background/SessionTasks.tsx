@@ -1,4 +1,5 @@
 import { useUserQuery } from '../api/user';
+import { useCompletionReplay } from './useCompletionReplay';
 import { useLiveUpdates } from './useLiveUpdates';
 import { useNotifications } from './useNotifications';
 import { useOfflinePrefetch } from './useOfflinePrefetch';
@@ -8,6 +9,7 @@ import { useSettingsSync } from './useSettingsSync';
 export function SessionTasks() {
   useUserQuery();
   useSettingsSync();
+  useCompletionReplay();
   useOfflinePrefetch();
   const notifyOfEvent = useNotifications();
   useLiveUpdates(notifyOfEvent);
