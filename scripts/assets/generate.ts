@@ -5,9 +5,11 @@ import { writeModelImages } from './modelImages';
 import { writeModels } from './models';
 import { writePictures } from './pictures';
 import { writePins } from './pins';
+import { writeRatingSymbols } from './ratings';
 
 await writeLogo();
 await writePins();
+await writeRatingSymbols();
 await writePictures();
 await writeAppIcons();
 await writeModels();

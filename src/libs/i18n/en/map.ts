@@ -1,1 +1,136 @@
-export const map = {};
+export const map = {
+  mapLabel: 'Map of {{name}}',
+  listTitle: 'Drops by distance',
+  showList: 'Show drop list',
+  showMap: 'Show map',
+  recenter: 'Center on my position',
+  invite: 'Invite friends',
+  inviteMore: 'Invite more friends',
+  play: 'Play',
+  seePrizes: 'See prizes',
+  allowLocation: 'Allow location',
+  usePreciseLocation: 'Turn on precise location',
+  balance: '{{coins}}. Open Prizes',
+  course: '{{distance}} {{direction}}',
+  arrival: '{{title}} is in range',
+  improvingMessage: 'Open sky helps. Step away from walls and roofs.',
+  cluster_one: '{{count, number}} drop',
+  cluster_other: '{{count, number}} drops',
+  progress: {
+    label: 'Drops found',
+    short: '{{found}}/{{total}}',
+    value: '{{found}} of {{total}}',
+  },
+  pin: {
+    inRange: '{{title}}, {{kind}}, in range',
+    outOfRange: '{{title}}, {{kind}}, out of range',
+    done: '{{title}}, {{kind}}, done',
+  },
+  badge: { inRange: 'In range', done: 'Done', queued: 'Saved' },
+  next: {
+    nearest: 'Nearest drop · {{kind}}',
+    inRange: 'In range · {{kind}}',
+    label: '{{caption}}: {{title}}, {{distance}} {{direction}}',
+  },
+  kindHint: {
+    collectible: 'Find it through your camera and tap it.',
+    quiz: 'Answer the questions. Right answers earn more.',
+    showcase: 'Walk around it for 10 seconds.',
+    moment: 'Share a photo. You earn for each friend who joins.',
+  },
+  status: {
+    inRange: 'You’re in range',
+    outOfRange: 'Get within {{radius}} to play',
+    improving: 'Improving location…',
+    needsConnection: 'This drop needs a connection',
+    done: 'You’ve done this drop',
+    queued: 'Saved. Its coins are on the way',
+    playerBlocked: 'You can’t play this campaign',
+    ended: 'This campaign has ended',
+    upcoming: 'The hunt hasn’t started yet',
+    mocked: 'Turn off the simulated location to play',
+    denied: 'Allow location to play',
+    blocked: 'Allow location to play',
+    servicesDisabled: 'Turn on location to play',
+    approximate: 'Turn on precise location to play',
+  },
+  obstacle: {
+    playerBlocked: {
+      title: 'Your account is blocked here',
+      message: 'Contact the organizer if you think this is a mistake.',
+    },
+    upcoming: {
+      title: 'Starts in {{duration}}',
+      message: 'Drops open on {{date}}. Plan your route meanwhile.',
+    },
+    mocked: {
+      title: 'Your location is simulated',
+      message: 'Turn off the mock location app to play.',
+    },
+    denied: {
+      title: 'Perambo needs your location',
+      message: 'It’s how we know that you’ve reached a drop.',
+    },
+    blocked: {
+      title: 'Location access is off',
+      message: 'Allow it in Settings, so that we know when you reach a drop.',
+    },
+    servicesDisabled: {
+      title: 'Your phone’s location is off',
+      message: 'Turn it on to see the drops around you.',
+    },
+    approximate: {
+      title: 'Your location is approximate',
+      message: 'Drops open within meters, so they need your precise location.',
+    },
+  },
+  far: {
+    title: 'The nearest drop is {{distance}} away',
+    message: 'Head to the hunt’s area to play.',
+    demoMessage: 'Bring the remaining demo drops to where you are.',
+    showHunt: 'Show the hunt',
+    moveDemo: 'Move demo here',
+    movingDemo: 'Moving the demo…',
+  },
+  queue: {
+    offline: 'Collectibles and showcases still work.',
+    offlineCoins_one: '{{count, number}} coin will be added on reconnect.',
+    offlineCoins_other: '{{count, number}} coins will be added on reconnect.',
+    sending_one: '{{count, number}} coin is saved and on its way.',
+    sending_other: '{{count, number}} coins are saved and on their way.',
+    rejected: '{{title}}: {{reason}}',
+    dismiss: 'Dismiss',
+  },
+  summary: {
+    allFound: {
+      title: 'You found them all!',
+      message: 'Every drop is done. Time to spend those coins.',
+    },
+    empty: {
+      title: 'No drops right now',
+      message: 'The organizer has paused them. Check back soon.',
+    },
+    ended: {
+      title: 'This campaign has ended',
+      message: 'You found {{found}} of {{total}}. Claim prizes until {{date}}.',
+    },
+    closed: {
+      title: 'This campaign has ended',
+      message: 'You found {{found}} of {{total}}. Thanks for playing!',
+    },
+  },
+  safety: {
+    title: 'Watch your surroundings',
+    message: 'The hunt happens in the real world. No drop is worth a risk.',
+    lookUp:
+      'Look up while you walk. Your phone buzzes when a drop is in range.',
+    noDriving: 'Never play while driving, cycling or crossing the street.',
+    publicPlaces: 'Stay in public places, and follow signs and staff.',
+    accept: 'Start the hunt',
+  },
+  unavailable: {
+    title: 'You’re not in this hunt',
+    message: 'Scan the campaign’s QR code to join it.',
+    scan: 'Scan QR',
+  },
+};

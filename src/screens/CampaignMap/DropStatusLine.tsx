@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Drop } from '../../api/types';
+import { Icon, Text, useAnnouncement, type IconName } from '../../components';
+import { useFormat } from '../../libs/format';
+import { spacing } from '../../libs/theme';
+import type { DropStatus } from './dropStatus';
+import { obstacleIcons } from './HuntNotice';
+import { useCourse } from './useCourse';
+import type { Hunt } from './useHunt';
+
+const statusIcons: Record<DropStatus, IconName> = {
+  ...obstacleIcons,
+  done: 'checkmark-circle',
+  queued: 'cloud-upload',
+  improving: 'locate',
+  outOfRange: 'walk',
+  needsConnection: 'cloud-offline',
+  inRange: 'checkmark-circle',
+};
+
+/** Says whether the drop can be played, and otherwise what it takes. */
+export function DropStatusLine({ hunt, drop }: { hunt: Hunt; drop: Drop }) {
+  const { t } = useTranslation('map');
+  const { formatDistance } = useFormat();
+  const course = useCourse(hunt.location.fix, drop);
+  const status = hunt.getStatus(drop);
+  const statusText = t(`status.${status}`, {
+    radius: formatDistance(drop.radiusM),
+  });
+  useAnnouncement(statusText);
+
+  return (
+    <View style={styles.line}>
+      <Icon
+        name={statusIcons[status]}
+        size={20}
+        color={
+          status === 'inRange' || status === 'done'
+            ? 'success'
+            : 'textSecondary'
+        }
+      />
+      <View style={styles.labels}>
+        <Text variant="subheadStrong">{statusText}</Text>
+        {course && (
+          <Text variant="subhead" color="textSecondary" tabular>
+            {t('course', course)}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: spacing.sm },
+  labels: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+  },
+});

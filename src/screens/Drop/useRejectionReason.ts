@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+import type { ErrorCode } from '../../api/types';
+
+/** Explains why the server refused a completion. */
+export function useRejectionReason(code: ErrorCode | undefined): string {
+  const { t } = useTranslation(['drop', 'errors']);
+  if (code === 'completion_time_invalid') {
+    return t('rejected.tooLate');
+  }
+  return code
+    ? t([`errors:code.${code}`, 'errors:unknown'])
+    : t('errors:unknown');
+}
