@@ -1,5 +1,10 @@
-import { buildRedemption, buildReward } from '../../testing/fixtures';
 import {
+  buildCampaign,
+  buildRedemption,
+  buildReward,
+} from '../../testing/fixtures';
+import {
+  getClaimDeadline,
   getRedemptionStatus,
   getRewardAvailability,
 } from './rewardAvailability';
@@ -42,4 +47,16 @@ test.each([
 ] as const)('a %s redemption reads as %s at its expiry', (status, expected) => {
   const redemption = buildRedemption({ status, expiresAt: EXPIRY });
   expect(getRedemptionStatus(redemption, context.now)).toBe(expected);
+});
+
+test.each([
+  ['the last expiry', ['2027-06-22', '2027-06-23'], '2027-06-23'],
+  ['the close, if a reward outlasts it', ['2027-07-30'], '2027-06-28'],
+  ['the close, if no reward is on offer', ['2027-06-01'], '2027-06-28'],
+])('the claim deadline is %s', (_, expiries, expected) => {
+  const campaign = buildCampaign({ prizesCloseAt: '2027-06-28' });
+  const rewards = expiries.map(expiresAt => buildReward({ expiresAt }));
+  expect(getClaimDeadline(campaign, rewards, context.now)).toBe(
+    Date.parse(expected),
+  );
 });

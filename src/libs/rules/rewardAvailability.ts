@@ -1,4 +1,4 @@
-import type { Redemption, Reward } from '../../api/types';
+import type { Campaign, Redemption, Reward } from '../../api/types';
 
 export type RewardAvailability =
   | 'affordable'
@@ -47,6 +47,19 @@ export function getRewardAvailability(
     return 'limitReached';
   }
   return coinBalance >= reward.cost ? 'affordable' : 'tooFewCoins';
+}
+
+/** The last moment at which coins can be spent: when the prizes close or the last reward expires. */
+export function getClaimDeadline(
+  campaign: Campaign,
+  rewards: readonly Reward[],
+  now: number,
+): number {
+  const closeTime = Date.parse(campaign.prizesCloseAt);
+  const lastExpiry = Math.max(
+    ...rewards.map(reward => Date.parse(reward.expiresAt)),
+  );
+  return lastExpiry > now ? Math.min(closeTime, lastExpiry) : closeTime;
 }
 
 /** A cached pending redemption reads as expired once its time has passed. */

@@ -8,7 +8,10 @@ import { useErrorMessages } from '../../api/useErrorMessages';
 import { Banner, CoinAmount, Text } from '../../components';
 import { PendingCoinsNote } from '../../components/PendingCoinsNote';
 import { useFormat } from '../../libs/format';
-import { getRewardAvailability } from '../../libs/rules/rewardAvailability';
+import {
+  getClaimDeadline,
+  getRewardAvailability,
+} from '../../libs/rules/rewardAvailability';
 import { spacing } from '../../libs/theme';
 import { ClaimSheet } from './ClaimSheet';
 import { RewardCard } from './RewardCard';
@@ -29,7 +32,8 @@ export function CampaignRewards({ membership, now }: CampaignRewardsProps) {
   const { data: rewards, error, refetch } = useRewardsQuery(campaign.id);
   const { data: redemptions = [] } = useRedemptionsQuery();
   const [selectedReward, setSelectedReward] = useState<Reward>();
-  const remainingMs = Date.parse(campaign.prizesCloseAt) - now;
+  const deadline = getClaimDeadline(campaign, rewards ?? [], now);
+  const remainingMs = deadline - now;
 
   function renderRewards() {
     if (isBlocked) {
@@ -79,7 +83,7 @@ export function CampaignRewards({ membership, now }: CampaignRewardsProps) {
             {campaign.isDemo
               ? t('demoSubtitle')
               : t('claimBy', {
-                  date: formatDate(campaign.prizesCloseAt, campaign.timeZone),
+                  date: formatDate(deadline, campaign.timeZone),
                 })}
           </Text>
         </View>
