@@ -56,7 +56,7 @@ linters:
       - std-error-handling
     rules:
       # These measure real time or set network deadlines.
-      - path: (_test\.go|internal/clock/|internal/httpapi/log\.go|internal/realtime/|internal/jobs/|bench/)
+      - path: (_test\.go|internal/clock/|internal/httpapi/log\.go|internal/apitest/socket\.go|internal/realtime/|bench/)
         linters: [forbidigo]
         text: time\.Now
 

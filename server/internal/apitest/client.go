@@ -119,7 +119,9 @@ func (c *Client) Send(method, path string, body any) *Response {
 	if err == nil {
 		err = checkContract(request, response)
 	}
-	assert.NoError(t, err, "%s %s answered %d", method, path, response.Status)
+	if err != nil {
+		t.Errorf("%s %s answered %d: %v", method, path, response.Status, err)
+	}
 	return response
 }
 

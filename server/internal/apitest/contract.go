@@ -32,7 +32,8 @@ var loadOperationMatcher = sync.OnceValues(func() (func(*http.Request) *openapi3
 	}, nil
 })
 
-// checkContract returns an error if the contract does not declare the status, type and body of response.
+// checkContract sets the OperationID of response, and returns an error if that operation does not
+// declare its status, type and body.
 func checkContract(request *http.Request, response *Response) error {
 	findOperation, err := loadOperationMatcher()
 	if err != nil {
@@ -42,6 +43,7 @@ func checkContract(request *http.Request, response *Response) error {
 	if operation == nil || request.Method == http.MethodHead {
 		return nil
 	}
+	response.OperationID = operation.OperationID
 	declared := operation.Responses.Status(response.Status)
 	if declared == nil && response.Status >= http.StatusBadRequest {
 		declared = operation.Responses.Default()

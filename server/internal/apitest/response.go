@@ -15,6 +15,8 @@ type Response struct {
 	Status int
 	Header http.Header
 	Body   []byte
+	// OperationID is the operation of the contract that the request matched, if any.
+	OperationID string
 
 	t testing.TB
 }

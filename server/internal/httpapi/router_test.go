@@ -31,11 +31,11 @@ func TestUnknownRouteIsAProblem(t *testing.T) {
 
 func TestOtherSpellingsOfARouteStillRequireASession(t *testing.T) {
 	t.Parallel()
-	anonymous := apitest.NewServer(t).NewClient()
+	client := apitest.NewServer(t).NewClient()
 
-	anonymous.Get("/ME").RequireStatus(http.StatusUnauthorized)
-	anonymous.Get("/me/").RequireStatus(http.StatusUnauthorized)
-	anonymous.Send(http.MethodHead, "/me", nil).RequireStatus(http.StatusUnauthorized)
+	client.Get("/ME").RequireStatus(http.StatusUnauthorized)
+	client.Get("/me/").RequireStatus(http.StatusUnauthorized)
+	client.Send(http.MethodHead, "/me", nil).RequireStatus(http.StatusUnauthorized)
 }
 
 func TestPersonalResponsesAreNotCached(t *testing.T) {
