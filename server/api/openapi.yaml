@@ -1857,6 +1857,7 @@ components:
       properties:
         playerName: { type: string }
         isPlayerFlagged: { type: boolean }
+        fulfilledById: { type: string, format: uuid }
         fulfilledByName: { type: string }
         undoableUntil: { type: string, format: date-time }
     RedemptionList:

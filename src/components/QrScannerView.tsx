@@ -12,6 +12,7 @@ import {
 } from '../libs/theme';
 import { useServices } from '../services/ServicesContext';
 import { useIsAppActive } from '../services/useIsAppActive';
+import { usePermission } from '../services/usePermission';
 import type { ButtonProps } from './Button';
 import { CameraPermissionGate } from './CameraPermissionGate';
 import { EmptyState } from './EmptyState';
@@ -27,6 +28,8 @@ interface QrScannerViewProps {
   hint: string;
   /** Ignores codes and keeps the camera running, so that resuming is instant. */
   isPaused?: boolean;
+  /** Shrinks to a strip that keeps scanning, or to nothing without a camera. */
+  isCompact?: boolean;
   /** Offered when the camera is denied or fails. */
   fallbackAction?: ButtonProps;
   style?: StyleProp<ViewStyle>;
@@ -37,8 +40,13 @@ interface QrScannerViewProps {
 /** A QR scanner with its permission prompt, viewfinder and torch. It fills its parent. */
 export function QrScannerView({ style, ...props }: QrScannerViewProps) {
   const { t } = useTranslation('scan');
+  const { status } = usePermission('camera');
+
+  if (props.isCompact && status !== 'granted') {
+    return null;
+  }
   return (
-    <View style={[styles.container, style]}>
+    <View style={[styles.container, !props.isCompact && styles.fill, style]}>
       <CameraPermissionGate
         message={t('camera.scanReason')}
         secondaryAction={props.fallbackAction}
@@ -53,6 +61,7 @@ function Scanner({
   onScan,
   hint,
   isPaused,
+  isCompact,
   fallbackAction,
   children,
 }: QrScannerViewProps) {
@@ -65,7 +74,7 @@ function Scanner({
   const [hasFailed, setHasFailed] = useState(false);
 
   if (hasFailed) {
-    return (
+    return isCompact ? null : (
       <EmptyState
         illustration="camera"
         title={t('camera.failedTitle')}
@@ -81,7 +90,7 @@ function Scanner({
 
   return (
     <ThemeProvider name="dark">
-      <View style={styles.camera}>
+      <View style={[styles.camera, isCompact ? styles.strip : styles.fill]}>
         <QrScanner
           isActive={isFocused && isAppActive}
           isTorchOn={isTorchOn}
@@ -94,17 +103,19 @@ function Scanner({
             {hint}
           </Text>
         </View>
-        <View aria-hidden style={styles.viewfinder}>
-          <Svg width="100%" height="100%" viewBox="0 0 100 100">
-            <Path
-              d={CORNERS_PATH}
-              fill="none"
-              stroke={colors.accent}
-              strokeWidth={2.2}
-              strokeLinecap="round"
-            />
-          </Svg>
-        </View>
+        {!isCompact && (
+          <View aria-hidden style={styles.viewfinder}>
+            <Svg width="100%" height="100%" viewBox="0 0 100 100">
+              <Path
+                d={CORNERS_PATH}
+                fill="none"
+                stroke={colors.accent}
+                strokeWidth={2.2}
+                strokeLinecap="round"
+              />
+            </Svg>
+          </View>
+        )}
         <IconButton
           icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
           label={t('torch')}
@@ -119,16 +130,23 @@ function Scanner({
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, overflow: 'hidden' },
+  container: { overflow: 'hidden' },
+  fill: { flex: 1 },
   camera: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xl,
     padding: spacing.screen,
     backgroundColor: fixedColors.black,
   },
+  strip: {
+    minHeight: 112,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
   hint: {
+    flexShrink: 1,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radii.card,

@@ -48,6 +48,7 @@ func (h *handlers) toDeskRedemption(source reward.DeskTicket) api.Redemption {
 	converted.Desk = &api.DeskDetails{
 		PlayerName:      source.PlayerName,
 		IsPlayerFlagged: source.IsPlayerFlagged,
+		FulfilledByID:   source.FulfilledBy,
 		FulfilledByName: source.FulfilledByName,
 	}
 	if source.FulfilledAt != nil {

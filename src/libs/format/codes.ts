@@ -15,3 +15,11 @@ export function normalizeCode(text: string): string {
     .replace(/O/g, '0')
     .replace(/[IL]/g, '1');
 }
+
+/** Returns the normalized code if `text` is one code and nothing else. */
+export function parseCode(text: string): string | undefined {
+  const code = normalizeCode(text);
+  return /^[a-z\d\s-]+$/i.test(text) && code.length === CODE_LENGTH
+    ? code
+    : undefined;
+}

@@ -1,4 +1,4 @@
-import { CODE_LENGTH, normalizeCode } from '../format/codes';
+import { parseCode } from '../format/codes';
 import type { AppLink } from './appLink';
 
 const APP_SCHEME_PREFIX = 'perambo://';
@@ -16,13 +16,6 @@ function parseSlug(text: string) {
   return SLUG_PATTERN.test(slug) ? slug : undefined;
 }
 
-function parseReferralToken(text: string) {
-  const token = normalizeCode(text);
-  return /^[a-z\d\s-]+$/i.test(text) && token.length === CODE_LENGTH
-    ? token
-    : undefined;
-}
-
 function findParameter(query: string, name: string) {
   const prefix = `${name}=`;
   const parameter = query.split('&').find(pair => pair.startsWith(prefix));
@@ -37,7 +30,7 @@ function parseRoute(route: string): AppLink | null {
     case 'c': {
       const slug = parseSlug(value);
       // An invalid referral token never blocks the join.
-      const referralToken = parseReferralToken(findParameter(query, 'ref'));
+      const referralToken = parseCode(findParameter(query, 'ref'));
       return slug ? { type: 'campaign', slug, referralToken } : null;
     }
     case 'staff':
@@ -75,6 +68,6 @@ export function parseTypedCode(text: string) {
   const code = text.length > MAX_LINK_LENGTH ? '' : text.trim();
   return {
     slug: parseSlug(code.replace(/\s+/g, '-')),
-    referralToken: parseReferralToken(code),
+    referralToken: parseCode(code),
   };
 }

@@ -1,0 +1,53 @@
+export const desk = {
+  title: 'Balcão de prêmios',
+  hint: 'Aponte para o código do prêmio',
+  nextHint: 'Pronto para o próximo código',
+  checking: 'Verificando o código…',
+  typeCode: 'Digitar código',
+  codeLabel: 'Código do prêmio',
+  codeHint: 'Os 8 caracteres abaixo do QR code do fã',
+  submit: 'Entregar prêmio',
+  next: 'Próximo fã',
+  undoCountdown: 'Desfazer entrega · {{time}}',
+  deletedAccount: 'uma conta excluída',
+  rescanned: 'O mesmo código foi lido de novo. Entregue o prêmio só uma vez.',
+  otherCampaign: 'Este prêmio é de outra campanha: {{name}}',
+  flagged: {
+    title: 'Jogador sinalizado',
+    message: 'O jogo dele pareceu incomum. Na dúvida, fale com o organizador.',
+  },
+  handedOver: { title: 'Entregue' },
+  undone: {
+    title: 'Entrega desfeita',
+    message: 'Fique com o prêmio. O fã pode usar este código de novo.',
+  },
+  alreadyUsed: {
+    title: 'Já utilizado',
+    message: 'Entregue por {{name}} em {{dateTime}}',
+  },
+  expired: {
+    title: 'Código expirado',
+    message: 'Não entregue o prêmio. O fã recebe as moedas de volta.',
+  },
+  unknown: {
+    title: 'Código desconhecido',
+    message: 'Foi digitado errado ou não é um prêmio da sua campanha.',
+  },
+  rateLimited: {
+    title: 'Muitos códigos errados',
+    message: 'Espere até cinco minutos e tente de novo.',
+  },
+  noConnection: {
+    title: 'Sem conexão',
+    message: 'Segure o prêmio e tente de novo. O fã não vai perdê-lo.',
+  },
+  failed: {
+    title: 'Falha ao verificar',
+    message: 'Algo deu errado do nosso lado. Segure o prêmio e tente de novo.',
+  },
+  noAccess: {
+    title: 'Você não está mais em um balcão de prêmios',
+    message:
+      'O organizador removeu seu acesso ou os prêmios da campanha foram encerrados. Peça um novo convite se ainda precisar.',
+  },
+};
