@@ -87,7 +87,7 @@ export function HuntMap({
       ref={ref}
       initialArea={initialArea}
       colorScheme={theme.name}
-      accessibilityLabel={t('mapLabel', { name: hunt.campaign.name })}
+      accessibilityLabel={t('mapLabel')}
       pins={hunt.drops.map(drop =>
         buildPin(drop, getPinState(hunt.getStatus(drop))),
       )}

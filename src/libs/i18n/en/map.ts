@@ -1,5 +1,5 @@
 export const map = {
-  mapLabel: 'Map of {{name}}',
+  mapLabel: 'Map of the hunt',
   listTitle: 'Drops by distance',
   showList: 'Show drop list',
   showMap: 'Show map',

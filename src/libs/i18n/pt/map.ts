@@ -1,5 +1,5 @@
 export const map = {
-  mapLabel: 'Mapa de {{name}}',
+  mapLabel: 'Mapa da caçada',
   listTitle: 'Drops por distância',
   showList: 'Ver lista de drops',
   showMap: 'Ver mapa',
