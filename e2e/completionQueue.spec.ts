@@ -1,6 +1,16 @@
-import { expect, fetchCoinBalance, offsetPosition, readData, test } from './harness';
+import {
+  expect,
+  fetchCoinBalance,
+  offsetPosition,
+  readData,
+  test,
+} from './harness';
 
-test('a queued completion survives a restart and is sent from Discover', async ({ page, phone, hunt }) => {
+test('a queued completion survives a restart and is sent from Discover', async ({
+  page,
+  phone,
+  hunt,
+}) => {
   const { drop, user } = await hunt.start();
   await expect(hunt.getPin(drop.title)).toBeVisible();
   await phone.updateDevice({ isOnline: false });
@@ -14,7 +24,10 @@ test('a queued completion survives a restart and is sent from Discover', async (
   expect(await fetchCoinBalance(user)).toBe(20);
 });
 
-test('a completion whose response is lost pays once', async ({ page, hunt }) => {
+test('a completion whose response is lost pays once', async ({
+  page,
+  hunt,
+}) => {
   const { drop, user } = await hunt.start();
   await page.route(
     '**/complete',
@@ -35,8 +48,14 @@ test('a completion whose response is lost pays once', async ({ page, hunt }) => 
   expect(await fetchCoinBalance(user)).toBe(20);
 });
 
-test('a rejected completion is reported and does not block the next one', async ({ page, phone, hunt }) => {
-  const { campaign, drop } = await hunt.start({ drops: [{ coins: 20 }, { coins: 30 }] });
+test('a rejected completion is reported and does not block the next one', async ({
+  page,
+  phone,
+  hunt,
+}) => {
+  const { campaign, drop } = await hunt.start({
+    drops: [{ coins: 20 }, { coins: 30 }],
+  });
   const secondDrop = campaign.drops[1]!;
   await expect(hunt.getPin(drop.title)).toBeVisible();
   await phone.updateDevice({ isOnline: false });
@@ -55,5 +74,7 @@ test('a rejected completion is reported and does not block the next one', async 
   await phone.updateDevice({ isOnline: true });
 
   await expect(hunt.getBalance(30)).toBeVisible();
-  await expect(page.getByRole('alert').filter({ hasText: drop.title })).toContainText('Couldn’t verify this drop');
+  await expect(
+    page.getByRole('alert').filter({ hasText: drop.title }),
+  ).toContainText('Couldn’t verify this drop');
 });

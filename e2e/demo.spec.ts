@@ -1,4 +1,12 @@
-import { CAMPAIGN_CENTER, createUser, expect, offsetPosition, readData, test, type TestUser } from './harness';
+import {
+  CAMPAIGN_CENTER,
+  createUser,
+  expect,
+  offsetPosition,
+  readData,
+  test,
+  type TestUser,
+} from './harness';
 
 async function findCollectible(user: TestUser) {
   const memberships = await readData(user.client.GET('/me/memberships'));
@@ -10,7 +18,10 @@ async function findCollectible(user: TestUser) {
   return items.find(drop => drop.kind === 'collectible')!;
 }
 
-test('a new player tries the demo, walks to a drop and collects it', async ({ phone, hunt }) => {
+test('a new player tries the demo, walks to a drop and collects it', async ({
+  phone,
+  hunt,
+}) => {
   const user = await createUser();
   await phone.launchApp({ user });
   await hunt.getButton('Try demo').click();
@@ -25,7 +36,11 @@ test('a new player tries the demo, walks to a drop and collects it', async ({ ph
   await expect(hunt.getBalance(drop.coins)).toBeVisible();
 });
 
-test('Move demo here brings the drops to a player who has travelled', async ({ page, phone, hunt }) => {
+test('Move demo here brings the drops to a player who has travelled', async ({
+  page,
+  phone,
+  hunt,
+}) => {
   await phone.launchApp({ user: await createUser() });
   await hunt.getButton('Try demo').click();
   await hunt.getButton('Join').click();
@@ -34,5 +49,7 @@ test('Move demo here brings the drops to a player who has travelled', async ({ p
   await phone.moveTo(offsetPosition(CAMPAIGN_CENTER, { northM: 5000 }));
   await hunt.getButton('Move demo here').click();
 
-  await expect(page.getByRole('button', { name: /^Nearest drop.*, \d+ m / })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^Nearest drop.*, \d+ m / }),
+  ).toBeVisible();
 });

@@ -1,6 +1,16 @@
-import { createUser, expect, fetchCoinBalance, test, uploadModel } from './harness';
+import {
+  createUser,
+  expect,
+  fetchCoinBalance,
+  test,
+  uploadModel,
+} from './harness';
 
-test('a showcase pays after it has been in view for 10 seconds', async ({ page, phone, hunt }) => {
+test('a showcase pays after it has been in view for 10 seconds', async ({
+  page,
+  phone,
+  hunt,
+}) => {
   const { drop } = await hunt.start(
     { drops: [{ kind: 'showcase', coins: 15 }] },
     { device: { isModelInView: false } },
@@ -29,7 +39,10 @@ test('a failed model download succeeds on Retry', async ({ page, hunt }) => {
 });
 
 test('a phone without AR earns the same coins', async ({ page, hunt }) => {
-  const { drop, user } = await hunt.start({}, { device: { isArSupported: false } });
+  const { drop, user } = await hunt.start(
+    {},
+    { device: { isArSupported: false } },
+  );
 
   await hunt.play(drop);
   await expect(page.getByTestId('model-viewer')).toBeVisible();
@@ -38,7 +51,9 @@ test('a phone without AR earns the same coins', async ({ page, hunt }) => {
   await expect.poll(() => fetchCoinBalance(user)).toBe(20);
 });
 
-test('without a Maps key a drop is collected through the list', async ({ hunt }) => {
+test('without a Maps key a drop is collected through the list', async ({
+  hunt,
+}) => {
   const { drop } = await hunt.start({}, { device: { hasMapsKey: false } });
 
   await hunt.collect(drop);
@@ -49,7 +64,12 @@ test('without a Maps key a drop is collected through the list', async ({ hunt })
 
 test('leaving a quiz with answers asks first', async ({ page, hunt }) => {
   const { drop } = await hunt.start({
-    drops: [{ kind: 'quiz', questions: [{ type: 'hearts', prompt: 'How is the square?' }] }],
+    drops: [
+      {
+        kind: 'quiz',
+        questions: [{ type: 'hearts', prompt: 'How is the square?' }],
+      },
+    ],
   });
   await hunt.play(drop);
   await hunt.rate(5);

@@ -1,6 +1,9 @@
 import { expect, fetchCoinBalance, test } from '../harness';
 
-test('check 4: a 20-coin collectible pays 20 once and shows as done', async ({ page, hunt }) => {
+test('check 4: a 20-coin collectible pays 20 once and shows as done', async ({
+  page,
+  hunt,
+}) => {
   const { drop, user } = await hunt.start({ drops: [{ coins: 20 }, {}] });
   await expect(hunt.getBalance(0)).toBeVisible();
 

@@ -1,6 +1,10 @@
 import { CAMPAIGN_CENTER, expect, offsetPosition, test } from '../harness';
 
-test('check 3: Play is disabled 100 m from a 40 m drop, and enabled at 30 m with 20 m accuracy', async ({ page, phone, hunt }) => {
+test('check 3: Play is disabled 100 m from a 40 m drop, and enabled at 30 m with 20 m accuracy', async ({
+  page,
+  phone,
+  hunt,
+}) => {
   const { drop } = await hunt.start(
     { drops: [{ radiusM: 40 }] },
     { device: { position: offsetPosition(CAMPAIGN_CENTER, { northM: -100 }) } },

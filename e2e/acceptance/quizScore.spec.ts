@@ -1,6 +1,15 @@
-import { createImageQuestion, createUser, expect, fetchCoinBalance, test } from '../harness';
+import {
+  createImageQuestion,
+  createUser,
+  expect,
+  fetchCoinBalance,
+  test,
+} from '../harness';
 
-test('check 5: a 10-coin quiz with one of two scored answers correct pays 5', async ({ page, hunt }) => {
+test('check 5: a 10-coin quiz with one of two scored answers correct pays 5', async ({
+  page,
+  hunt,
+}) => {
   const organizer = await createUser({ role: 'organizer' });
   const questions = [
     await createImageQuestion(organizer, 'What is lifted?', ['trophy', 'flag']),

@@ -1,6 +1,11 @@
 import { createUser, expect, fetchCoinBalance, test } from '../harness';
 
-test('check 9: a shared moment pays 50 when a new user joins through it, and nothing for its own link', async ({ page, phone, hunt, createPhone }) => {
+test('check 9: a shared moment pays 50 when a new user joins through it, and nothing for its own link', async ({
+  page,
+  phone,
+  hunt,
+  createPhone,
+}) => {
   const { drop, user } = await hunt.start({
     drops: [{ kind: 'moment', title: 'Fan photo' }],
   });
@@ -19,7 +24,9 @@ test('check 9: a shared moment pays 50 when a new user joins through it, and not
 
   const friendPhone = await createPhone();
   await friendPhone.launchApp({ user: await createUser(), link });
-  await friendPhone.page.getByRole('button', { name: 'Join', exact: true }).click();
+  await friendPhone.page
+    .getByRole('button', { name: 'Join', exact: true })
+    .click();
 
   await expect(hunt.getBalance(50)).toBeVisible();
   expect(await fetchCoinBalance(user)).toBe(50);

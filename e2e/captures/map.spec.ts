@@ -10,19 +10,26 @@ import {
 } from '../harness';
 import { createIllustratedCampaign } from './illustratedCampaign';
 
-const getPosition = (northM: number, eastM: number) => offsetPosition(CAMPAIGN_CENTER, { northM, eastM });
+const getPosition = (northM: number, eastM: number) =>
+  offsetPosition(CAMPAIGN_CENTER, { northM, eastM });
 
 const DROPS: Partial<Schemas['DropCreation']>[] = [
   { title: 'Golden boot', ...getPosition(80, 60) },
   { title: 'Corner flag', ...getPosition(-150, -70) },
   {
-    title: 'Who wore number 7 in the final that everybody in the city still talks about?',
+    title:
+      'Who wore number 7 in the final that everybody in the city still talks about?',
     kind: 'quiz',
     coins: 10,
     questions: [{ type: 'stars', prompt: 'How was the match?' }],
     ...getPosition(170, -90),
   },
-  { title: 'League trophy', kind: 'showcase', coins: 30, ...getPosition(-60, 150) },
+  {
+    title: 'League trophy',
+    kind: 'showcase',
+    coins: 30,
+    ...getPosition(-60, 150),
+  },
   { title: 'Fan photo', kind: 'moment', ...getPosition(10, -160) },
   { title: 'Silver whistle', ...getPosition(240, 110) },
   { title: 'Captain’s armband', ...getPosition(250, 120) },
@@ -35,24 +42,28 @@ async function createStartedHunt() {
   return { campaign, user, drop: campaign.drops[0]! };
 }
 
-test('Map and list', { tag: '@main' }, async ({ phone, hunt, i18n, captureScreen }) => {
-  const { campaign, user, drop } = await createStartedHunt();
-  await hunt.launch(campaign, { user });
-  await hunt.getPin(drop.title).waitFor();
-  await captureScreen('map');
+test(
+  'Map and list',
+  { tag: '@main' },
+  async ({ phone, hunt, i18n, captureScreen }) => {
+    const { campaign, user, drop } = await createStartedHunt();
+    await hunt.launch(campaign, { user });
+    await hunt.getPin(drop.title).waitFor();
+    await captureScreen('map');
 
-  await hunt.getPin(drop.title).click();
-  await captureScreen('map-out-of-range');
-  await phone.moveTo(offsetPosition(drop, { northM: -20, eastM: 12 }));
-  await captureScreen('map-in-range');
-  await hunt.getButton(i18n.t('close')).click();
-  await captureScreen('map-in-range-card');
+    await hunt.getPin(drop.title).click();
+    await captureScreen('map-out-of-range');
+    await phone.moveTo(offsetPosition(drop, { northM: -20, eastM: 12 }));
+    await captureScreen('map-in-range');
+    await hunt.getButton(i18n.t('close')).click();
+    await captureScreen('map-in-range-card');
 
-  await hunt.getButton(i18n.t('map:showList')).click();
-  await captureScreen('map-list');
-  await hunt.getPin('Corner flag').click();
-  await captureScreen('map-done');
-});
+    await hunt.getButton(i18n.t('map:showList')).click();
+    await captureScreen('map-list');
+    await hunt.getPin('Corner flag').click();
+    await captureScreen('map-done');
+  },
+);
 
 test('Map location states', async ({ phone, hunt, captureScreen }) => {
   const { campaign, user, drop } = await createStartedHunt();
@@ -61,7 +72,10 @@ test('Map location states', async ({ phone, hunt, captureScreen }) => {
   await captureScreen('map-improving-location');
   await phone.moveTo(getPosition(12_000, 3000));
   await captureScreen('map-far');
-  await phone.updateDevice({ position: CAMPAIGN_CENTER, permissions: { location: 'approximate' } });
+  await phone.updateDevice({
+    position: CAMPAIGN_CENTER,
+    permissions: { location: 'approximate' },
+  });
   await captureScreen('map-approximate');
   await phone.updateDevice({ permissions: { location: 'blocked' } });
   await captureScreen('map-location-denied');
@@ -69,7 +83,10 @@ test('Map location states', async ({ phone, hunt, captureScreen }) => {
 
 test('Map queue states', async ({ phone, hunt, i18n, captureScreen }) => {
   const { campaign, user, drop } = await createStartedHunt();
-  await hunt.launch(campaign, { user, device: { position: offsetPosition(drop, { northM: -25 }) } });
+  await hunt.launch(campaign, {
+    user,
+    device: { position: offsetPosition(drop, { northM: -25 }) },
+  });
   await hunt.getPin(drop.title).waitFor();
   await phone.updateDevice({ isOnline: false });
   await hunt.collect(drop);
@@ -86,15 +103,23 @@ test('Map queue states', async ({ phone, hunt, i18n, captureScreen }) => {
 });
 
 test('Map before the start', async ({ hunt, captureScreen }) => {
-  const { drop } = await hunt.start(
-    { drops: DROPS, startsAt: getTimeInDays(2.5) },
-  );
+  const { drop } = await hunt.start({
+    drops: DROPS,
+    startsAt: getTimeInDays(2.5),
+  });
   await hunt.getPin(drop.title).waitFor();
   await captureScreen('map-not-started');
 });
 
-test('Map with all found, and ended', async ({ page, hunt, i18n, captureScreen }) => {
-  const campaign = await createIllustratedCampaign({ drops: DROPS.slice(0, 2) });
+test('Map with all found, and ended', async ({
+  page,
+  hunt,
+  i18n,
+  captureScreen,
+}) => {
+  const campaign = await createIllustratedCampaign({
+    drops: DROPS.slice(0, 2),
+  });
   const user = await createMember(campaign);
   for (const drop of campaign.drops) {
     await completeDrop(user, drop);
@@ -104,20 +129,31 @@ test('Map with all found, and ended', async ({ page, hunt, i18n, captureScreen }
   await captureScreen('map-all-found');
 
   await endCampaign(campaign);
-  await page.getByRole('heading', { name: i18n.t('map:summary.ended.title') }).waitFor();
+  await page
+    .getByRole('heading', { name: i18n.t('map:summary.ended.title') })
+    .waitFor();
   await captureScreen('map-ended');
 });
 
-test('Safety notice', { tag: '@main' }, async ({ phone, hunt, i18n, captureScreen }) => {
-  const { campaign, user } = await createStartedHunt();
-  await phone.launchApp({ user, hasSeenNotices: false });
-  await hunt.getButton(i18n.t('continue')).click();
-  await hunt.openMap(campaign);
-  await hunt.getButton(i18n.t('map:safety.accept')).waitFor();
-  await captureScreen('map-safety-notice');
-});
+test(
+  'Safety notice',
+  { tag: '@main' },
+  async ({ phone, hunt, i18n, captureScreen }) => {
+    const { campaign, user } = await createStartedHunt();
+    await phone.launchApp({ user, hasSeenNotices: false });
+    await hunt.getButton(i18n.t('continue')).click();
+    await hunt.openMap(campaign);
+    await hunt.getButton(i18n.t('map:safety.accept')).waitFor();
+    await captureScreen('map-safety-notice');
+  },
+);
 
-test('Map while loading, and after a failure', async ({ page, hunt, i18n, captureScreen }) => {
+test('Map while loading, and after a failure', async ({
+  page,
+  hunt,
+  i18n,
+  captureScreen,
+}) => {
   await page.route('**/drops', () => {});
   await hunt.start();
   await captureScreen('map-loading');

@@ -23,6 +23,10 @@ export async function fetchCoinBalance(user: TestUser) {
 }
 
 export async function uploadModel(organizer: TestUser) {
-  const { url } = await uploadMedia(organizer, 'model', 'assets/models/trophy.glb');
+  const { url } = await uploadMedia(
+    organizer,
+    'model',
+    'assets/models/trophy.glb',
+  );
   return url;
 }

@@ -5,6 +5,7 @@ import { createI18n } from '../../src/libs/i18n/createI18n';
 import type { Language } from '../../src/libs/i18n/languages';
 import type { Schemas } from './api';
 import { PROJECT_DIRECTORY } from './environment';
+import { Hunt } from './Hunt';
 import { Phone } from './Phone';
 
 const DEVICE_LOCALES = { en: 'en-US', pt: 'pt-BR' };
@@ -23,6 +24,8 @@ interface Fixtures {
   createPhoneOnPage(page: Page): Phone;
   /** The phone that shows `page`. */
   phone: Phone;
+  /** The campaign map and the drop screens of `phone`. */
+  hunt: Hunt;
   /** Creates a further phone with its own page and storage. */
   createPhone(): Promise<Phone>;
   /** The app's translations: `i18n.t('retry')`, `i18n.t('title', {ns: 'prizes'})`. */
@@ -51,6 +54,8 @@ export const test = baseTest.extend<AppearanceOptions & Fixtures>({
 
   phone: ({ page, createPhoneOnPage }, provide) =>
     provide(createPhoneOnPage(page)),
+
+  hunt: ({ phone, i18n }, provide) => provide(new Hunt(phone, i18n)),
 
   createPhone: async ({ browser, createPhoneOnPage }, provide) => {
     const pages: Page[] = [];

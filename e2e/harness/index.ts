@@ -9,3 +9,4 @@ export * from './players';
 export * from './signIn';
 export * from './prizes';
 export * from './organizer';
+export * from './drops';
