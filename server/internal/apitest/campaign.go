@@ -122,6 +122,12 @@ func (c *Campaign) PatchDrop(drop api.Drop, body Object) *Response {
 	return c.Organizer.Patch("/organizer/drops/"+drop.ID.String(), body)
 }
 
+// ListDrops returns the drops as the organizer sees them.
+func (c *Campaign) ListDrops() []api.Drop {
+	c.server.t.Helper()
+	return Decode[api.DropList](c.Organizer.Get(c.GetOrganizerPath("/drops")), http.StatusOK).Items
+}
+
 // AddQuiz adds a 10-coin quiz.
 func (c *Campaign) AddQuiz(questions ...Object) api.Drop {
 	c.server.t.Helper()

@@ -115,6 +115,21 @@ func (c *Client) UndoFulfilment(code string) *Response {
 	return c.Post("/redemptions/"+code+"/undo", nil)
 }
 
+// OpenQuietSocket is OpenSocket on a new instance, after the first one has sent its queued events
+// and stopped. The socket therefore receives no event of the test's set-up.
+func (c *Client) OpenQuietSocket() *Socket {
+	c.server.t.Helper()
+	c.server.Stop()
+	*c.server = *c.server.StartInstance()
+	return c.OpenSocket()
+}
+
+// RefundExpired runs the job that refunds expired redemptions.
+func (s *Server) RefundExpired() {
+	s.t.Helper()
+	require.NoError(s.t, s.RunJob("refund-expired-redemptions"))
+}
+
 // RequireConsistentLedger stops the test if ledger.Verify finds a discrepancy.
 func (s *Server) RequireConsistentLedger() {
 	s.t.Helper()

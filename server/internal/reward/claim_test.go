@@ -190,12 +190,10 @@ func TestSimultaneousClaimsCannotPassThePerPlayerLimit(t *testing.T) {
 
 func TestClaimTellsOtherPlayersThatTheStockChanged(t *testing.T) {
 	t.Parallel()
-	server := apitest.NewServer(t)
-	campaign := server.NewLiveCampaign()
-	reward := campaign.AddReward()
-	socket := campaign.NewPlayer().OpenSocket()
+	f := newFixture(t)
+	socket := f.campaign.NewPlayer().OpenQuietSocket()
 
-	campaign.NewPlayerWithCoins(100).ClaimRedemption(reward)
+	f.player.ClaimRedemption(f.reward)
 
-	assert.Equal(t, &campaign.ID, socket.WaitForEvent(api.LiveEventTypeRewards).CampaignID)
+	assert.Equal(t, &f.campaign.ID, socket.WaitForEvent(api.LiveEventTypeRewards).CampaignID)
 }
