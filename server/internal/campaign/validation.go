@@ -11,15 +11,10 @@ import (
 	"perambo.app/server/internal/model"
 )
 
-// Dates outside these years are typing errors, and the extremes overflow date arithmetic.
-const (
-	minYear = 2000
-	maxYear = 2200
-)
-
 // validateEdit checks the rules that the request schema cannot state.
 func validateEdit(current, edited model.Campaign, now time.Time) apperror.FieldErrors {
 	var fieldErrors apperror.FieldErrors
+	// The schema accepts a text of only non-ASCII spaces, which trimming empties.
 	fieldErrors.AddIf(edited.Name == "", "name", "required")
 	fieldErrors.AddIf(edited.OrganizerName == "", "organizerName", "required")
 	fieldErrors.AddIf(!isTimeZone(edited.TimeZone), "timeZone", "invalid")
@@ -28,30 +23,20 @@ func validateEdit(current, edited model.Campaign, now time.Time) apperror.FieldE
 	isPublished := status != model.CampaignDraft
 	fieldErrors.AddIf(isPublished && edited.Slug != current.Slug, "slug", "locked")
 
-	if !edited.StartsAt.Equal(current.StartsAt) {
-		// A later start would invalidate the completions that phones have queued.
-		hasStarted := isPublished && (status == model.CampaignEnded || !now.Before(current.StartsAt))
-		fieldErrors.AddIf(hasStarted, "startsAt", "locked")
-	}
-	fieldErrors.AddIf(edited.StartsAt.Year() < minYear, "startsAt", "too_small")
+	// A later start would invalidate the completions that phones have queued.
+	hasStarted := isPublished && (status == model.CampaignEnded || !now.Before(current.StartsAt))
+	fieldErrors.AddIf(hasStarted && !edited.StartsAt.Equal(current.StartsAt), "startsAt", "locked")
 
 	switch {
 	case !edited.EndsAt.After(edited.StartsAt):
 		fieldErrors.Add("endsAt", "ends_before_start")
 	case edited.EndsAt.Equal(current.EndsAt):
+		// An unchanged end may lie in the past.
 	case status == model.CampaignEnded || current.IsDemo:
 		fieldErrors.Add("endsAt", "locked")
-	default:
-		fieldErrors = append(fieldErrors, ValidateFutureTime("endsAt", edited.EndsAt, now)...)
+	case !edited.EndsAt.After(now):
+		fieldErrors.Add("endsAt", "in_the_past")
 	}
-	return fieldErrors
-}
-
-// ValidateFutureTime checks the end of a campaign or the expiry of a reward.
-func ValidateFutureTime(field string, value, now time.Time) apperror.FieldErrors {
-	var fieldErrors apperror.FieldErrors
-	fieldErrors.AddIf(!value.After(now), field, "in_the_past")
-	fieldErrors.AddIf(value.Year() > maxYear, field, "too_large")
 	return fieldErrors
 }
 

@@ -161,9 +161,8 @@ func (s *Service) buildEdited(tx *gorm.DB, caller model.User, parent model.Campa
 	patch.SetTime(&edited.ExpiresAt, input.ExpiresAt)
 
 	var fieldErrors apperror.FieldErrors
-	if current.ExpiresAt.IsZero() || !edited.ExpiresAt.Equal(current.ExpiresAt) {
-		fieldErrors = campaign.ValidateFutureTime("expiresAt", edited.ExpiresAt, s.clock.Now())
-	}
+	isExpiryChanged := !edited.ExpiresAt.Equal(current.ExpiresAt)
+	fieldErrors.AddIf(isExpiryChanged && !edited.ExpiresAt.After(s.clock.Now()), "expiresAt", "in_the_past")
 	fieldErrors.AddIf(edited.Title == "", "title", "required")
 	fieldErrors.AddIf(edited.Stock < edited.Claimed, "stock", "below_claimed")
 	fieldErrors.AddIf(edited.IsSymbolic && edited.Stock > 0, "stock", "locked")

@@ -40,7 +40,7 @@ func TestInvalidRewardNamesItsField(t *testing.T) {
 
 	f.campaign.PostReward(apitest.Object{"cost": 0}).RequireFieldError("cost", api.FieldErrorCodeTooSmall)
 	f.campaign.PostReward(apitest.Object{"expiresAt": f.server.Clock.Now()}).RequireFieldError("expiresAt", api.FieldErrorCodeInThePast)
-	f.campaign.PostReward(apitest.Object{"expiresAt": time.Time{}}).RequireFieldError("expiresAt", api.FieldErrorCodeInThePast)
+	f.campaign.PostReward(apitest.Object{"expiresAt": time.Time{}}).RequireFieldError("expiresAt", api.FieldErrorCodeInvalid)
 	f.campaign.PostReward(apitest.Object{"imageUrl": "https://example.org/ball.png"}).RequireFieldError("imageUrl", api.FieldErrorCodeUnknownMedia)
 }
 
