@@ -76,7 +76,7 @@ func (a *App) wire(ctx context.Context) error {
 	a.Staff = staff.NewService(db, clock, a.Publisher, settings.SecretKey)
 
 	a.DropImports = dropimport.NewService(db, a.Publisher, a.Drops)
-	a.PlayerFlags = playerflag.NewService(db, clock)
+	a.PlayerFlags = playerflag.NewService(db, clock, a.Memberships)
 	a.Posters = poster.NewService(db, clock, a.Media, settings.PublicURL)
 	a.Reports = report.NewService(db, clock)
 
@@ -109,6 +109,7 @@ func (a *App) wire(ctx context.Context) error {
 		Apps:         settings.Apps,
 		Clock:        clock,
 		DB:           db,
+		Logger:       logger,
 		Campaigns:    a.Campaigns,
 		Media:        a.Media,
 		Referrals:    a.Referrals,

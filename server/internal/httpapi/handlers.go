@@ -4,7 +4,6 @@ import (
 	"github.com/gofiber/fiber/v3"
 	"gorm.io/gorm"
 
-	"perambo.app/server/api"
 	"perambo.app/server/internal/account"
 	"perambo.app/server/internal/campaign"
 	"perambo.app/server/internal/clock"
@@ -56,7 +55,6 @@ type Services struct {
 
 // handlers implements api.ServerInterface, with one file per resource.
 type handlers struct {
-	api.ServerInterface
 	Services
 	upgradeToEvents fiber.Handler
 }

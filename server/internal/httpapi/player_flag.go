@@ -22,6 +22,13 @@ func (h *handlers) DismissPlayerFlag(c fiber.Ctx, id api.ID) error {
 	return c.SendStatus(fiber.StatusNoContent)
 }
 
+func (h *handlers) BlockFlaggedPlayer(c fiber.Ctx, id api.ID) error {
+	if err := h.PlayerFlags.BlockPlayer(c.Context(), getUser(c), id); err != nil {
+		return err
+	}
+	return c.SendStatus(fiber.StatusNoContent)
+}
+
 func toPlayerFlag(flag playerflag.Details) api.PlayerFlag {
 	return api.PlayerFlag{
 		ID:                     flag.ID,

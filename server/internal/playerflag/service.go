@@ -14,6 +14,7 @@ import (
 	"perambo.app/server/internal/apperror"
 	"perambo.app/server/internal/campaign"
 	"perambo.app/server/internal/clock"
+	"perambo.app/server/internal/membership"
 	"perambo.app/server/internal/model"
 	"perambo.app/server/internal/pagination"
 )
@@ -35,13 +36,14 @@ type Details struct {
 
 // Service raises, lists and dismisses flags.
 type Service struct {
-	db    *gorm.DB
-	clock clock.Clock
+	db          *gorm.DB
+	clock       clock.Clock
+	memberships *membership.Service
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, timeSource clock.Clock) *Service {
-	return &Service{db: db, clock: timeSource}
+func NewService(db *gorm.DB, timeSource clock.Clock, memberships *membership.Service) *Service {
+	return &Service{db: db, clock: timeSource, memberships: memberships}
 }
 
 // List returns the open flags of a campaign that caller manages.
@@ -61,20 +63,34 @@ func (s *Service) List(ctx context.Context, caller model.User, campaignID uuid.U
 // Dismiss closes a flag of a campaign that caller manages. Only later evidence reopens it.
 func (s *Service) Dismiss(ctx context.Context, caller model.User, flagID uuid.UUID) error {
 	db := s.db.WithContext(ctx)
-	var membership model.Membership
-	err := db.Take(&membership, "id = (SELECT membership_id FROM player_flags WHERE id = ?)", flagID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return apperror.NotFound("not_found", "flag %s does not exist", flagID)
-	}
-	if err != nil {
-		return fmt.Errorf("find membership of flag: %w", err)
-	}
-	if _, err := campaign.FindManaged(db, caller, membership.CampaignID); err != nil {
+	if _, err := findManagedMembership(db, caller, flagID); err != nil {
 		return err
 	}
-	err = db.Model(&model.PlayerFlag{}).Where("id = ? AND dismissed_at IS NULL", flagID).Update("dismissed_at", s.clock.Now()).Error
+	err := db.Model(&model.PlayerFlag{}).Where("id = ? AND dismissed_at IS NULL", flagID).Update("dismissed_at", s.clock.Now()).Error
 	if err != nil {
 		return fmt.Errorf("dismiss flag: %w", err)
 	}
 	return nil
+}
+
+// BlockPlayer blocks the flagged player in a campaign that caller manages. The flag stays listed.
+func (s *Service) BlockPlayer(ctx context.Context, caller model.User, flagID uuid.UUID) error {
+	flagged, err := findManagedMembership(s.db.WithContext(ctx), caller, flagID)
+	if err != nil {
+		return err
+	}
+	return s.memberships.Block(ctx, caller, flagged.ID)
+}
+
+func findManagedMembership(db *gorm.DB, caller model.User, flagID uuid.UUID) (model.Membership, error) {
+	var flagged model.Membership
+	err := db.Take(&flagged, "id = (SELECT membership_id FROM player_flags WHERE id = ?)", flagID).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return flagged, apperror.NotFound("not_found", "flag %s does not exist", flagID)
+	}
+	if err != nil {
+		return flagged, fmt.Errorf("find membership of flag: %w", err)
+	}
+	_, err = campaign.FindManaged(db, caller, flagged.CampaignID)
+	return flagged, err
 }

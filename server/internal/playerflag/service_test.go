@@ -127,6 +127,20 @@ func TestNewEvidenceReopensADismissedFlag(t *testing.T) {
 	assert.Len(t, hunt.scanAfter(0), 1)
 }
 
+func TestBlockingAFlaggedPlayerReturnsTheirPendingPrizes(t *testing.T) {
+	t.Parallel()
+	hunt := newFixture(t)
+	hunt.travel(1500, time.Second)
+	hunt.player.ClaimRedemption(hunt.AddReward(apitest.Object{"cost": 40}))
+	flag := hunt.scanAfter(0)[0]
+	require.Equal(t, 1, flag.PendingRedemptionCount)
+
+	hunt.Organizer.Post("/organizer/flags/"+flag.ID.String()+"/block", nil).RequireStatus(http.StatusNoContent)
+
+	assert.True(t, hunt.scanAfter(0)[0].IsBlocked)
+	assert.Zero(t, hunt.ListRewards()[0].Claimed)
+}
+
 func TestScanFlagsABurstOfInviteesOnceTheyHaveStayedIdle(t *testing.T) {
 	t.Parallel()
 	hunt := newFixture(t)

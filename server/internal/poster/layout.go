@@ -152,7 +152,7 @@ func (l layout) drawFooter(link string) {
 	y := 267.0
 	l.FillBox(pdf.Box{X: contentX, Y: y - 3, Width: contentWidth, Height: 0.3}, 0, pdf.Border)
 	if l.campaign.PickupInstructions != "" {
-		y += l.DrawText(l.formatter.Sprintf(l.text.PickupFormat, l.campaign.PickupInstructions), contentX, y, contentWidth, style) + 0.5
+		y += l.DrawText(l.campaign.PickupInstructions, contentX, y, contentWidth, style) + 0.5
 	}
 	y += l.DrawText(l.text.Safety, contentX, y, contentWidth, style) + 0.5
 	l.DrawText(link, contentX, y, contentWidth, pdf.TextStyle{Size: 9, MinSize: 6, IsBold: true, Color: pdf.Ink})

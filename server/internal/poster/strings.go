@@ -3,14 +3,13 @@ package poster
 import "perambo.app/server/internal/model"
 
 type posterStrings struct {
-	Tagline      string
-	ScanHeading  string
-	Steps        [3]string
-	CodePrompt   string
-	Prizes       string
-	MoreFormat   string
-	PickupFormat string
-	Safety       string
+	Tagline     string
+	ScanHeading string
+	Steps       [3]string
+	CodePrompt  string
+	Prizes      string
+	MoreFormat  string
+	Safety      string
 }
 
 var stringsByLocale = map[model.Locale]posterStrings{
@@ -22,11 +21,10 @@ var stringsByLocale = map[model.Locale]posterStrings{
 			"Walk to the drops on the map and open them in AR.",
 			"Trade the coins you collect for real prizes.",
 		},
-		CodePrompt:   "Or type this code in the Perambo app",
-		Prizes:       "Prizes",
-		MoreFormat:   "+%d more in the app",
-		PickupFormat: "Prize pickup: %s",
-		Safety:       "Watch your surroundings while you play. Prizes last while stock does.",
+		CodePrompt: "Or type this code in the Perambo app",
+		Prizes:     "Prizes",
+		MoreFormat: "+%d more in the app",
+		Safety:     "Watch your surroundings while you play. Prizes are available while supplies last.",
 	},
 	model.LocalePortuguese: {
 		Tagline:     "Caça ao tesouro em RA",
@@ -36,10 +34,9 @@ var stringsByLocale = map[model.Locale]posterStrings{
 			"Caminhe até os drops do mapa e abra cada um em RA.",
 			"Troque as moedas que juntar por prêmios de verdade.",
 		},
-		CodePrompt:   "Ou digite este código no app Perambo",
-		Prizes:       "Prêmios",
-		MoreFormat:   "+%d no app",
-		PickupFormat: "Retirada dos prêmios: %s",
-		Safety:       "Preste atenção ao seu redor enquanto joga. Prêmios válidos enquanto durar o estoque.",
+		CodePrompt: "Ou digite este código no app Perambo",
+		Prizes:     "Prêmios",
+		MoreFormat: "+%d no app",
+		Safety:     "Preste atenção ao seu redor enquanto joga. Prêmios válidos enquanto durar o estoque.",
 	},
 }

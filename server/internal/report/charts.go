@@ -15,6 +15,8 @@ const (
 	// maxHourlySpan is the longest activity that the timeline shows by hour rather than by day.
 	maxHourlySpan     = 96 * time.Hour
 	maxAxisLabelCount = 8
+	// With more columns than this, only the peak shows its value.
+	maxLabeledColumnCount = 14
 )
 
 // bar is a row of a horizontal bar chart. The bar is full at fullValue.
@@ -39,14 +41,14 @@ func (l *layout) drawCards(figures []figure, background pdf.Color, valueSize flo
 }
 
 func (l *layout) drawBars(bars []bar) {
-	const labelWidth, trackX, trackWidth, trackHeight = 72.0, margin + 75, 80.0, 3.0
+	const labelGap, valueWidth, trackHeight = 3.0, 19.0, 3.0
 	if len(bars) == 0 {
 		l.drawParagraph(l.text.NoData, captionStyle, 0)
 	}
 	for _, row := range bars {
-		height, color := barHeight, pdf.Accent
+		height, labelWidth, color := barHeight, 47.0, pdf.Accent
 		if row.note != "" {
-			height = notedBarHeight
+			height, labelWidth = notedBarHeight, 72
 		}
 		if row.isCorrect {
 			color = pdf.SuccessAccent
@@ -54,7 +56,10 @@ func (l *layout) drawBars(bars []bar) {
 		l.reserve(height)
 		l.DrawText(row.label, margin, l.y, labelWidth, pdf.TextStyle{Size: 9.5, Color: pdf.Ink})
 		l.DrawText(row.note, margin, l.y+4.1, labelWidth, pdf.TextStyle{Size: 7.5, Color: pdf.SecondaryInk})
-		track := pdf.Box{X: trackX, Y: l.y + (height-barHeight)/2 + 0.6, Width: trackWidth, Height: trackHeight}
+		track := pdf.Box{
+			X: margin + labelWidth + labelGap, Y: l.y + (height-barHeight)/2 + 0.6,
+			Width: contentWidth - labelWidth - labelGap - valueWidth, Height: trackHeight,
+		}
 		l.FillBox(track, trackHeight, pdf.Border)
 		if row.value > 0 {
 			track.Width *= float64(row.value) / float64(row.fullValue)
@@ -67,7 +72,7 @@ func (l *layout) drawBars(bars []bar) {
 }
 
 func (l *layout) drawTimeline() {
-	const plotHeight, labelHeight, labelWidth, maxColumnWidth = 40.0, 5.0, 22.0, 14.0
+	const plotHeight, labelHeight, labelWidth, maxColumnWidth = 40.0, 5.0, 22.0, 22.0
 	heading, columns := l.buildTimeline()
 	l.drawHeading(heading, plotHeight+3*labelHeight)
 	if len(columns) == 0 {
@@ -86,9 +91,11 @@ func (l *layout) drawTimeline() {
 		centerX := margin + (float64(index)+0.5)*columnWidth
 		height, color := plotHeight*float64(column.value)/float64(peak.value), pdf.LightAccent
 		if index == peakIndex {
-			color = pdf.AccentInk
-			l.DrawText(l.formatter.FormatInteger(peak.value), centerX-labelWidth/2, l.y, labelWidth,
-				pdf.TextStyle{Size: 9, IsBold: true, Color: pdf.Ink, Alignment: pdf.AlignCenter})
+			color = pdf.Accent
+		}
+		if index == peakIndex || len(columns) <= maxLabeledColumnCount {
+			l.DrawText(l.formatter.FormatInteger(column.value), centerX-labelWidth/2, baseline-height-4.2, labelWidth,
+				pdf.TextStyle{Size: 8, IsBold: index == peakIndex, Color: pdf.Ink, Alignment: pdf.AlignCenter})
 		}
 		l.FillBox(pdf.Box{X: centerX - columnWidth*0.4, Y: baseline - height, Width: columnWidth * 0.8, Height: height}, 0.8, color)
 		if index%labelInterval == 0 {

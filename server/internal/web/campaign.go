@@ -40,28 +40,37 @@ type prizeView struct {
 
 func (s Site) showCampaign(c fiber.Ctx) error {
 	result := s.newPage(c, "/c/"+c.Params("slug"), referralParameter)
-	// Without a viewer, a draft is not found, exactly like an unknown slug.
-	found, err := s.Campaigns.GetBySlug(c.Context(), nil, c.Params("slug"))
+	view, err := result.loadCampaign(c.Context(), c.Params("slug"))
 	if errors.Is(err, campaign.ErrNotFound) {
 		return result.withMessage(result.Text.NotFound).send(c.Status(fiber.StatusNotFound), messageTemplate)
 	}
+	result.AppURL = result.buildAppURL()
 	if err != nil {
-		return err
+		// The visitor gets a page that still opens the app, not the API's JSON error.
+		s.Logger.Error("landing page failed", "error", err)
+		return result.withMessage(result.Text.Unavailable).send(c.Status(fiber.StatusServiceUnavailable), messageTemplate)
 	}
 
-	view := result.describeCampaign(demo.TranslateCampaign(found, result.Locale))
-	if !view.HasEnded {
-		if err := result.addOffer(c.Context(), &view); err != nil {
-			return err
-		}
-	}
 	result.Campaign = &view
 	result.Title, result.Description = view.Name, cmp.Or(view.Description, result.Text.Home.Body)
-	result.PageURL, result.AppURL = s.PublicURL+result.buildRequestURI(), result.buildAppURL()
+	result.PageURL = s.PublicURL + result.buildRequestURI()
 	if view.CoverURL != nil {
 		result.ImageURL = *view.CoverURL
 	}
 	return result.send(c, "campaign.html")
+}
+
+// loadCampaign has no viewer, so a draft is not found, exactly like an unknown slug.
+func (p page) loadCampaign(ctx context.Context, slug string) (campaignView, error) {
+	found, err := p.Campaigns.GetBySlug(ctx, nil, slug)
+	if err != nil {
+		return campaignView{}, err
+	}
+	view := p.describeCampaign(demo.TranslateCampaign(found, p.Locale))
+	if !view.HasEnded {
+		err = p.addOffer(ctx, &view)
+	}
+	return view, err
 }
 
 func (p page) describeCampaign(found model.Campaign) campaignView {

@@ -7,7 +7,7 @@ type message struct {
 }
 
 type siteStrings struct {
-	Home, SignIn, Staff, NotFound, HasEnded message
+	Home, SignIn, Staff, NotFound, Unavailable, HasEnded message
 	// Legal has an entry for each of legalPageNames.
 	Legal map[string]message
 
@@ -39,6 +39,11 @@ var stringsByLocale = map[model.Locale]siteStrings{
 			Body:  "The link may be incomplete, or the campaign hasn’t been published yet.",
 			Hint:  "Scan the QR code again, or ask the organizer for a new link.",
 		},
+		Unavailable: message{
+			Title: "We can’t load this campaign",
+			Body:  "The problem is on our side, and your link is fine.",
+			Hint:  "Reload this page in a moment.",
+		},
 		HasEnded: message{Title: "This campaign has ended", Body: "Did you play? Open the app to see your prizes and codes."},
 		Legal: map[string]message{
 			"terms":          {Title: "Terms of use", Body: "The rules for playing and running campaigns on Perambo."},
@@ -47,7 +52,7 @@ var stringsByLocale = map[model.Locale]siteStrings{
 		},
 		Open: "Open in Perambo", GetApp: "Don’t have the app yet?", Language: "Language",
 		Live: "Live now", Ended: "Ended", Invited: "A friend invited you to this hunt",
-		StartsFormat: "Starts %s, %s", CoinsFormat: "Coins to collect: %d", Coins: "coins", Prizes: "Prizes",
+		StartsFormat: "Starts %s, %s", CoinsFormat: "Coins to collect: %d", Coins: "Coins", Prizes: "Prizes",
 		CodeLabel: "Campaign code", InviteCodeLabel: "Your invitation code", CodeHint: "In the app, tap Scan QR, then Enter a code.",
 		Terms: "Terms", Privacy: "Privacy", DeleteAccount: "Delete account", Updated: "Last updated in January 2027",
 	},
@@ -72,6 +77,11 @@ var stringsByLocale = map[model.Locale]siteStrings{
 			Body:  "O link pode estar incompleto, ou a campanha ainda não foi publicada.",
 			Hint:  "Escaneie o QR code de novo ou peça um novo link ao organizador.",
 		},
+		Unavailable: message{
+			Title: "Não foi possível carregar a campanha",
+			Body:  "O problema é do nosso lado, e o seu link continua valendo.",
+			Hint:  "Recarregue esta página em instantes.",
+		},
 		HasEnded: message{Title: "Esta campanha terminou", Body: "Você jogou? Abra o app para ver seus prêmios e códigos."},
 		Legal: map[string]message{
 			"terms":          {Title: "Termos de uso", Body: "As regras para jogar e organizar campanhas no Perambo."},
@@ -79,8 +89,8 @@ var stringsByLocale = map[model.Locale]siteStrings{
 			"delete-account": {Title: "Excluir sua conta", Body: "Como excluir sua conta do Perambo e o que acontece com seus dados."},
 		},
 		Open: "Abrir no Perambo", GetApp: "Ainda não tem o app?", Language: "Idioma",
-		Live: "Acontecendo agora", Ended: "Encerrada", Invited: "Você recebeu um convite para esta caçada",
-		StartsFormat: "Começa em %s, às %s", CoinsFormat: "Moedas em jogo: %d", Coins: "moedas", Prizes: "Prêmios",
+		Live: "No ar", Ended: "Encerrada", Invited: "Você recebeu um convite para esta caçada",
+		StartsFormat: "Começa em %s, às %s", CoinsFormat: "Moedas em jogo: %d", Coins: "Moedas", Prizes: "Prêmios",
 		CodeLabel: "Código da campanha", InviteCodeLabel: "Seu código de convite", CodeHint: "No app, toque em Escanear QR e depois em Digitar um código.",
 		Terms: "Termos", Privacy: "Privacidade", DeleteAccount: "Excluir conta", Updated: "Atualizado em janeiro de 2027",
 	},

@@ -4,6 +4,7 @@ package web
 
 import (
 	_ "embed"
+	"log/slog"
 
 	"github.com/gofiber/fiber/v3"
 	"gorm.io/gorm"
@@ -33,6 +34,7 @@ type Site struct {
 	SupportEmail string
 	Apps         config.Apps
 	Clock        clock.Clock
+	Logger       *slog.Logger
 	Campaigns    *campaign.Service
 	Media        *media.Service
 	Referrals    *referral.Service

@@ -10,8 +10,10 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"perambo.app/server/internal/apitest"
+	"perambo.app/server/internal/database"
 	"perambo.app/server/internal/shortcode"
 )
 
@@ -94,6 +96,16 @@ func TestLandingPageOfADraftEqualsThatOfAnUnknownSlug(t *testing.T) {
 	actual := server.NewClient().Get("/c/" + server.NewDraft().Slug).RequireStatus(http.StatusNotFound)
 
 	assert.Equal(t, string(expected.Body), string(actual.Body))
+}
+
+func TestLandingPageStillOpensTheAppWhenTheDatabaseFails(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	require.NoError(t, database.Close(server.DB))
+
+	response := server.NewClient().Get("/c/derby").RequireStatus(http.StatusServiceUnavailable)
+
+	assert.Contains(t, string(response.Body), `href="perambo://c/derby"`)
 }
 
 func TestPagesKeepUsersTextAsText(t *testing.T) {

@@ -31,6 +31,7 @@ func TestParseReadsASpreadsheetAsPeopleSaveIt(t *testing.T) {
 		"clean":            cleanCSV,
 		"decimal commas":   "title;lat;lng;kind;coins;radius\nPraça;38,7139;-9,1394;showcase;25,00;60 m\n",
 		"quoted commas":    "title,lat,lng,kind,coins,radius\nPraça,\"38,7139\",\"-9,1394\",showcase,25,60\n",
+		"exponents":        "title;lat;lng;kind;coins;radius\nPraça;3,87139E+01;-9.1394e+00;showcase;25;60\n",
 		"tabs":             strings.ReplaceAll(cleanCSV, ",", "\t"),
 		"CRLF":             strings.ReplaceAll(cleanCSV, "\n", "\r\n"),
 		"CR":               strings.ReplaceAll(cleanCSV, "\n", "\r"),

@@ -27,6 +27,8 @@ var (
 	}
 	// wholeNumberPattern admits a zero fraction and a unit, as in "40,0 m".
 	wholeNumberPattern = regexp.MustCompile(`(?i)^([-+]?\d{1,9})(?:[.,]0+)?(?:m|met(?:er|re|ro)s?|coins?|moedas?)?$`)
+	// Spreadsheets write a coordinate near the equator or Greenwich as in "-5E-05".
+	exponentPattern = regexp.MustCompile(`^[-+]?\d([.,]\d+)?[eE][-+]\d{1,2}$`)
 	// In "1.000" or "1,000" the mark is either a decimal or a thousands separator.
 	ambiguousNumberPattern = regexp.MustCompile(`^[1-9][.,]000(\D|$)`)
 )
@@ -103,6 +105,10 @@ func (r *Row) readPoint(latText, lngText string) {
 
 func (r *Row) readCoordinate(name field, text string, expectedAxis geo.Axis) (float64, bool) {
 	degrees, axis, isValid := geo.ParseCoordinate(text)
+	if trimmed := strings.TrimSpace(text); exponentPattern.MatchString(trimmed) {
+		value, err := strconv.ParseFloat(strings.Replace(trimmed, ",", ".", 1), 64)
+		degrees, isValid = value, err == nil
+	}
 	switch {
 	case strings.TrimSpace(text) == "":
 		r.AddError(string(name), "required")

@@ -129,6 +129,7 @@ main > h2 {
 footer {
   flex-wrap: wrap;
   justify-content: center;
+  gap: 0;
   border-top: 1px solid var(--border);
   font-size: 0.875rem;
 }

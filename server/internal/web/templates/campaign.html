@@ -35,7 +35,7 @@
   <li>
     <img src="{{.ImageURL}}" alt="" loading="lazy">
     <strong>{{.Title}}</strong>
-    <span>{{template "coin-icon"}}{{.Cost}} {{$.Text.Coins}}</span>
+    <span role="img" aria-label="{{$.Text.Coins}}: {{.Cost}}">{{template "coin-icon"}}{{.Cost}}</span>
   </li>
   {{end}}
 </ul>
