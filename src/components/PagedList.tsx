@@ -1,10 +1,8 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
-import { spacing } from '../libs/theme';
 import { QueryState } from './QueryState';
+import { ScreenList } from './ScreenList';
 import { SkeletonList } from './Skeleton';
-import { useRefreshControl } from './useRefreshControl';
 
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<Item[]>;
@@ -23,8 +21,6 @@ export function PagedList<Item extends { id: string }>({
   header,
   renderItem,
 }: PagedListProps<Item>) {
-  const refreshControl = useRefreshControl(query.refetch);
-
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching) {
       void query.fetchNextPage();
@@ -38,7 +34,7 @@ export function PagedList<Item extends { id: string }>({
       inset
     >
       {items => (
-        <FlatList
+        <ScreenList
           data={items}
           renderItem={({ item }) => renderItem(item)}
           ListHeaderComponent={header}
@@ -49,19 +45,9 @@ export function PagedList<Item extends { id: string }>({
             ) : null
           }
           onEndReached={loadNextPage}
-          refreshControl={refreshControl}
-          contentContainerStyle={styles.content}
+          onRefresh={query.refetch}
         />
       )}
     </QueryState>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    gap: spacing.lg,
-    paddingHorizontal: spacing.screen,
-    paddingVertical: spacing.lg,
-  },
-});

@@ -1,16 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useOrganizerDropsQuery } from '../../api/organizerDrops';
 import type { Campaign, Drop } from '../../api/types';
-import {
-  EmptyState,
-  SearchField,
-  Text,
-  useRefreshControl,
-} from '../../components';
+import { EmptyState, SearchField, Text } from '../../components';
 import { QueryState } from '../../components/QueryState';
+import { ScreenList } from '../../components/ScreenList';
 import { filterByText } from '../../libs/search/filterByText';
 import { spacing } from '../../libs/theme';
 import { DropFileActions } from './DropFileActions';
@@ -29,7 +25,6 @@ function DropList({ campaign, drops, onRefresh }: DropListProps) {
   const { t } = useTranslation('organizer');
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
-  const refreshControl = useRefreshControl(onRefresh);
   const isSearchable = drops.length >= MIN_SEARCHABLE_DROP_COUNT;
   const matchingDrops = useMemo(
     () =>
@@ -76,14 +71,14 @@ function DropList({ campaign, drops, onRefresh }: DropListProps) {
   );
 
   return (
-    <FlatList
+    <ScreenList
       data={matchingDrops}
       renderItem={({ item }) => (
         <DropRow drop={item} isPausable={isEditable} onPress={openDrop} />
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
-      refreshControl={refreshControl}
+      onRefresh={onRefresh}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
@@ -102,11 +97,6 @@ export function DropsSection({ campaign }: { campaign: Campaign }) {
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    gap: spacing.sm,
-    paddingHorizontal: spacing.screen,
-    paddingVertical: spacing.lg,
-  },
+  content: { gap: spacing.sm },
   header: { gap: spacing.md, marginBottom: spacing.xs },
 });
