@@ -52,7 +52,7 @@ const dependencyDirection =
   'Dependencies point down: screens, then components, api, stores and services, then libs.';
 const screenLayer = forbidDirectories(['App', 'screens'], dependencyDirection);
 const middleLayer = forbidDirectories(
-  ['navigation', 'components', 'api', 'stores', 'services'],
+  ['navigation', 'components', 'forms', 'api', 'stores', 'services'],
   dependencyDirection,
   true,
 );
@@ -182,7 +182,7 @@ module.exports = [
   },
   restrictImports(['src/**/*.{ts,tsx}'], appRestrictions),
   restrictImports(
-    ['src/{components,api,stores,services}/**/*.{ts,tsx}'],
+    ['src/{components,forms,api,stores,services}/**/*.{ts,tsx}'],
     [...appRestrictions, screenLayer],
   ),
   restrictImports(
