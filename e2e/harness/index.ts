@@ -10,3 +10,5 @@ export * from './signIn';
 export * from './prizes';
 export * from './organizer';
 export * from './drops';
+export * from './applications';
+export * from './organizerTest';

@@ -1,0 +1,58 @@
+import type { Page } from '@playwright/test';
+import path from 'node:path';
+import type { TestUser } from './api';
+import type { TestCampaign } from './campaigns';
+import { PROJECT_DIRECTORY } from './environment';
+import { test } from './fixtures';
+
+export const TROPHY_MODEL_PATH = path.join(
+  PROJECT_DIRECTORY,
+  'assets/models/trophy.glb',
+);
+
+export const getPicturePath = (name: string) =>
+  path.join(PROJECT_DIRECTORY, `server/dev/pictures/${name}.png`);
+
+export const getButton = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true });
+
+export const getTextbox = (page: Page, name: string) =>
+  page.getByRole('textbox', { name, exact: true });
+
+export const selectTab = (page: Page, name: string) =>
+  page.getByRole('tab', { name, exact: true }).click();
+
+interface OrganizerFixtures {
+  /** Launches the app as `user`, on the Organizer tab. */
+  openConsole(user: TestUser): Promise<void>;
+  /** Launches the app as the campaign's organizer, on a section of the campaign. */
+  openCampaign(
+    campaign: TestCampaign,
+    section?: 'drops' | 'rewards' | 'team',
+  ): Promise<void>;
+  /** Launches the app on the editor of a new drop. */
+  openNewDrop(campaign: TestCampaign): Promise<void>;
+}
+
+export const organizerTest = test.extend<OrganizerFixtures>({
+  openConsole: ({ page, phone, i18n }, provide) =>
+    provide(async user => {
+      await phone.launchApp({ user });
+      await selectTab(page, i18n.t('account:tabs.Organizer'));
+    }),
+
+  openCampaign: ({ page, i18n, openConsole }, provide) =>
+    provide(async (campaign, section) => {
+      await openConsole(campaign.organizer);
+      await page.getByRole('button', { name: campaign.name }).click();
+      if (section) {
+        await selectTab(page, i18n.t(`organizer:section.${section}`));
+      }
+    }),
+
+  openNewDrop: ({ page, i18n, openCampaign }, provide) =>
+    provide(async campaign => {
+      await openCampaign(campaign, 'drops');
+      await getButton(page, i18n.t('organizer:drops.add')).click();
+    }),
+});
