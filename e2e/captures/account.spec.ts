@@ -25,6 +25,7 @@ test(
       await captureScreen(`account-${name}`);
       await page.getByRole('button', { name: closeLabel }).last().click();
     }
+    await page.getByText(/^Perambo \d/).scrollIntoViewIfNeeded();
     await captureScreen('account-end');
   },
 );

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Button,
   Illustration,
@@ -9,10 +9,12 @@ import {
   Screen,
 } from '../../components';
 import { ScreenIntro } from '../../components/ScreenIntro';
-import { spacing } from '../../libs/theme';
 import { useServices } from '../../services/ServicesContext';
 import { usePermission } from '../../services/usePermission';
 import { usePreferences } from '../../stores/StoresContext';
+
+/** A shorter window needs all of its height for the explanation. */
+const MIN_ILLUSTRATED_HEIGHT = 760;
 
 const PERMISSIONS = [
   { name: 'location', icon: 'navigate-outline' },
@@ -24,6 +26,7 @@ const PERMISSIONS = [
 export function PermissionsScreen() {
   const { t } = useTranslation(['welcome', 'common']);
   const { permissions } = useServices();
+  const { height } = useWindowDimensions();
   const finish = usePreferences(state => state.markPermissionsSeen);
   const [isRequesting, setIsRequesting] = useState(false);
   const statuses = [
@@ -71,7 +74,7 @@ export function PermissionsScreen() {
       }
     >
       <View style={styles.illustration}>
-        <Illustration name="location" />
+        {height >= MIN_ILLUSTRATED_HEIGHT && <Illustration name="location" />}
       </View>
       <ScreenIntro
         title={t('permissions.title')}
@@ -96,6 +99,5 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingTop: spacing.lg,
   },
 });

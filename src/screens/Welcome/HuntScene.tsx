@@ -14,9 +14,9 @@ const RANGE_SIZE = 148;
 const ENTRANCE_STAGGER_MS = 120;
 
 const DISTANT_DROPS: { kind: DropKind; position: ViewStyle }[] = [
-  { kind: 'quiz', position: { left: '13%', top: '22%' } },
-  { kind: 'showcase', position: { right: '11%', top: '14%' } },
-  { kind: 'moment', position: { right: '13%', bottom: '16%' } },
+  { kind: 'quiz', position: { left: '10%', top: '20%' } },
+  { kind: 'showcase', position: { right: '7%', top: '10%' } },
+  { kind: 'moment', position: { right: '10%', bottom: '20%' } },
 ];
 
 /** A player in range of a collectible, with the other drop kinds around. */

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner, Logo, Screen, SegmentedControl, Text } from '../../components';
 import { languages, useLocale } from '../../libs/i18n';
-import { shadows, spacing } from '../../libs/theme';
+import { shadows, spacing, useTheme } from '../../libs/theme';
 import type { ScreenProps } from '../../navigation/types';
 import { useOpenSignInLink } from '../../navigation/usePendingLinks';
 import { usePreferences, useSession } from '../../stores/StoresContext';
@@ -19,6 +19,7 @@ const LANGUAGE_OPTIONS = languages.map(value => ({
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation(['welcome', 'common', 'errors']);
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { language } = useLocale();
   const changeSettings = usePreferences(state => state.changeSettings);
@@ -35,7 +36,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           options={LANGUAGE_OPTIONS}
           value={language}
           onChange={locale => changeSettings({ locale })}
-          style={styles.languages}
+          style={[styles.languages, { backgroundColor: colors.background }]}
         />
         <HuntScene />
         <View style={styles.brand}>

@@ -76,4 +76,4 @@ export const avenuesPath =
 export const parksPath =
   'M104 40L170 22L194 104L112 134ZM330 232L390 204V318L352 322ZM0 300L74 290L84 350L0 378Z';
 
-export const riverPath = 'M0 500C110 470 250 490 390 420V600H0Z';
+export const riverPath = 'M0 500C110 490 250 550 390 520V600H0Z';

@@ -16,7 +16,7 @@ export const welcome = {
   email: {
     title: 'What’s your email?',
     message:
-      'We’ll send you a link and a code. No password needed, and new players get an account right away.',
+      'We’ll send you a link and a code. New here? That creates your account too.',
     label: 'Email',
     placeholder: 'you@example.com',
     invalid: 'Enter an address like you@example.com',

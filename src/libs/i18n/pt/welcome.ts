@@ -1,7 +1,7 @@
 export const welcome = {
   language: 'Idioma',
   tagline:
-    'Caminhe até drops escondidos, abra-os em realidade aumentada e troque suas moedas por prêmios de verdade.',
+    'Caminhe até drops escondidos, abra-os em RA e troque suas moedas por prêmios de verdade.',
   continueWith: {
     email: 'Continuar com e-mail',
     apple: 'Continuar com a Apple',
@@ -16,7 +16,7 @@ export const welcome = {
   email: {
     title: 'Qual é o seu e-mail?',
     message:
-      'Vamos enviar um link e um código. Não precisa de senha, e quem é novo já ganha uma conta.',
+      'Vamos enviar um link e um código. Primeira vez? Isso já cria sua conta.',
     label: 'E-mail',
     placeholder: 'voce@exemplo.com',
     invalid: 'Digite um endereço como voce@exemplo.com',
