@@ -141,7 +141,7 @@ test(
   async ({ phone, hunt, i18n, captureScreen }) => {
     const { campaign, user } = await createStartedHunt();
     await phone.launchApp({ user, hasSeenNotices: false });
-    await hunt.getButton(i18n.t('continue')).click();
+    await hunt.getButton(i18n.t('welcome:permissions.skip')).click();
     await hunt.openMap(campaign);
     await hunt.getButton(i18n.t('map:safety.accept')).waitFor();
     await captureScreen('map-safety-notice');

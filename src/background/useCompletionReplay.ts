@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '../api/errors';
@@ -33,15 +34,19 @@ function shouldEndPass(delivery: Delivery) {
 function useDeliveryToast() {
   const { t } = useTranslation('drop');
   const { showToast } = useToast();
+  const navigation = useNavigation();
 
   return (deliveries: Delivery[]) => {
+    const routeName = navigation.getState()?.routes.at(-1)?.name;
+    const isRejected = deliveries.some(({ type }) => type === 'rejected');
     const coins = deliveries.reduce(
       (total, item) => total + (item.type === 'awarded' ? item.coins : 0),
       0,
     );
-    if (deliveries.some(({ type }) => type === 'rejected')) {
+    // The map keeps a notice of each rejection, which a toast would cover.
+    if (isRejected && routeName !== 'CampaignMap' && routeName !== 'Drop') {
       showToast(t('rejected.title'), 'danger');
-    } else if (coins > 0) {
+    } else if (!isRejected && coins > 0) {
       showToast(t('coinsAdded', { count: coins }));
     }
   };

@@ -11,6 +11,8 @@ interface SliderFieldProps extends FieldProps {
   step?: number;
   /** The formatted value, such as "40 m". */
   valueText?: string;
+  /** For a caller that shows the value itself. Screen readers still get it. */
+  isValueHidden?: boolean;
   disabled?: boolean;
 }
 
@@ -22,12 +24,13 @@ export function SliderField({
   max,
   step = 1,
   valueText = String(value),
+  isValueHidden,
   disabled,
   ...fieldProps
 }: SliderFieldProps) {
   const { colors } = useTheme();
   return (
-    <Field {...fieldProps} valueText={valueText}>
+    <Field {...fieldProps} valueText={isValueHidden ? undefined : valueText}>
       <Slider
         aria-label={fieldProps.label}
         aria-valuemin={min}

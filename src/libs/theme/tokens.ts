@@ -24,5 +24,9 @@ export const sizes = {
 } as const;
 
 export const shadows = {
-  floating: { boxShadow: '0 2px 10px rgba(0, 0, 0, 0.22)' },
+  // The faint rim separates a dark control from the dark map.
+  floating: {
+    boxShadow:
+      '0 0 0 1px rgba(255, 255, 255, 0.14), 0 2px 10px rgba(0, 0, 0, 0.22)',
+  },
 } as const;

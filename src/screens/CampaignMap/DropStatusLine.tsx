@@ -55,10 +55,5 @@ export function DropStatusLine({ hunt, drop }: { hunt: Hunt; drop: Drop }) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: spacing.sm },
-  labels: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-  },
+  labels: { flex: 1 },
 });

@@ -5,9 +5,9 @@ import type { MapArea } from '../../services/map.service';
 
 const MIN_RADIUS_M = 150;
 const MAX_PLAYER_RADIUS_M = 600;
-const NEARBY_DROP_COUNT = 6;
+const NEARBY_DROP_COUNT = 4;
 /** Leaves room for the pins at the edge. */
-const MARGIN_FACTOR = 1.2;
+const MARGIN_FACTOR = 1.1;
 
 function computeRadiusM(center: Coordinates, points: readonly Coordinates[]) {
   return points.reduce(

@@ -110,7 +110,8 @@ export const drop = {
   },
   rejected: {
     title: 'Couldn’t verify this drop',
-    tooLate:
+    out_of_range: 'Your position was outside its range. You can play it again.',
+    completion_time_invalid:
       'It arrived more than 24 hours later, or outside the hunt’s dates.',
   },
   alreadyCompleted: {

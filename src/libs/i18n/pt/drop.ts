@@ -126,7 +126,10 @@ export const drop = {
   },
   rejected: {
     title: 'Não foi possível verificar este drop',
-    tooLate: 'Ele chegou mais de 24 horas depois ou fora das datas da caçada.',
+    out_of_range:
+      'Sua posição estava fora do alcance. Você pode jogar de novo.',
+    completion_time_invalid:
+      'Ele chegou mais de 24 horas depois ou fora das datas da caçada.',
   },
   alreadyCompleted: {
     title: 'Você já concluiu este drop',

@@ -9,5 +9,11 @@ export function AnswerCard({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.lg, paddingVertical: spacing.xxl },
+  card: {
+    flexGrow: 1,
+    maxHeight: 350,
+    justifyContent: 'center',
+    gap: spacing.lg,
+    paddingVertical: spacing.xxl,
+  },
 });

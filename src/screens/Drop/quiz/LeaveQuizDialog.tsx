@@ -1,11 +1,6 @@
-import {
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../../components';
+import { useLeaveGuard } from '../../../components/form/useLeaveGuard';
 
 /** Asks before the screen closes while `hasUnsentAnswers`. */
 export function LeaveQuizDialog({
@@ -14,27 +9,19 @@ export function LeaveQuizDialog({
   hasUnsentAnswers: boolean;
 }) {
   const { t } = useTranslation('drop');
-  const navigation = useNavigation();
-  const [action, setAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasUnsentAnswers, ({ data }) => setAction(data.action));
-
-  function leaveQuiz() {
-    setAction(null);
-    if (action) {
-      navigation.dispatch(action);
-    }
-  }
+  const { isConfirming, confirmLeaving, cancelLeaving } =
+    useLeaveGuard(hasUnsentAnswers);
 
   return (
     <ConfirmDialog
-      visible={action !== null}
+      visible={isConfirming}
       destructive
       title={t('quiz.leave.title')}
       message={t('quiz.leave.message')}
       confirmLabel={t('quiz.leave.confirm')}
       cancelLabel={t('quiz.leave.cancel')}
-      onConfirm={leaveQuiz}
-      onCancel={() => setAction(null)}
+      onConfirm={confirmLeaving}
+      onCancel={cancelLeaving}
     />
   );
 }

@@ -21,6 +21,7 @@ export function SliderAnswer({ question, answer, onChange }: AnswerFormProps) {
         label={t('quiz.sliderLabel')}
         value={value}
         valueText={formatNumber(value)}
+        isValueHidden
         min={min}
         max={max}
         onChange={nextValue =>

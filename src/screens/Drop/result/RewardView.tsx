@@ -11,7 +11,7 @@ import {
   Text,
   useAnnouncement,
 } from '../../../components';
-import { spacing } from '../../../libs/theme';
+import { spacing, ThemeProvider } from '../../../libs/theme';
 import { useServices } from '../../../services/ServicesContext';
 import type { DropSession } from '../dropSession';
 import { CountingBalance } from './CountingBalance';
@@ -77,7 +77,10 @@ export function RewardView({
         {coins > 0 ? (
           <Coin size={EMBLEM_SIZE} />
         ) : (
-          <DropKindTile kind={drop.kind} size={EMBLEM_SIZE} />
+          // The light theme's tile is solid, so the glow does not show through it.
+          <ThemeProvider name="light">
+            <DropKindTile kind={drop.kind} size={EMBLEM_SIZE} />
+          </ThemeProvider>
         )}
       </RewardBurst>
       <View style={styles.message}>
