@@ -14,11 +14,12 @@ import {
   Text,
   useToast,
 } from '../../components';
+import { LinkCard } from '../../components/LinkCard';
 import { QueryState } from '../../components/QueryState';
+import { formatCode } from '../../libs/format';
 import { radii, spacing } from '../../libs/theme';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/ServicesContext';
-import { InvitationCard } from './InvitationCard';
 
 export function InviteScreen({ route, navigation }: ScreenProps<'Invite'>) {
   const { campaignId } = route.params;
@@ -66,7 +67,12 @@ export function InviteScreen({ route, navigation }: ScreenProps<'Invite'>) {
                 {t('offerDetail', { campaign })}
               </Text>
             </View>
-            <InvitationCard referral={referral} />
+            <LinkCard
+              url={referral.url}
+              qrLabel={t('qrLabel')}
+              code={formatCode(referral.token)}
+              hint={t('codeHint')}
+            />
             <ListGroup>
               <ListRow
                 icon="people-outline"

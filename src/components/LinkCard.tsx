@@ -1,43 +1,58 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Referral } from '../../api/types';
-import { Card, IconButton, QrCode, Text, useToast } from '../../components';
-import { formatCode } from '../../libs/format';
-import { radii, spacing, useTheme } from '../../libs/theme';
-import { useServices } from '../../services/ServicesContext';
+import { radii, spacing, useTheme } from '../libs/theme';
+import { useServices } from '../services/ServicesContext';
+import { Card } from './Card';
+import { IconButton } from './IconButton';
+import { QrCode } from './QrCode';
+import { Text } from './Text';
+import { useToast } from './Toast';
 
-export function InvitationCard({ referral }: { referral: Referral }) {
+const MAX_SHORT_CODE_LENGTH = 10;
+
+interface LinkCardProps {
+  url: string;
+  qrLabel: string;
+  /** What people can type instead of scanning. */
+  code?: string;
+  hint: string;
+}
+
+/** A link as a QR code and as text to copy. */
+export function LinkCard({ url, qrLabel, code, hint }: LinkCardProps) {
   const { t } = useTranslation('invite');
   const { colors } = useTheme();
   const { clipboard } = useServices();
   const { showToast } = useToast();
 
   function copyLink() {
-    clipboard.copyText(referral.url);
+    clipboard.copyText(url);
     showToast(t('linkCopied'));
   }
 
   return (
     <Card style={styles.card}>
-      <QrCode value={referral.url} label={t('qrLabel')} size={168} />
+      <QrCode value={url} label={qrLabel} size={168} />
       <View>
-        <Text
-          variant="title"
-          color="accentText"
-          align="center"
-          selectable
-          maxFontSizeMultiplier={1.3}
-          style={styles.code}
-        >
-          {formatCode(referral.token)}
-        </Text>
+        {code ? (
+          <Text
+            variant={code.length > MAX_SHORT_CODE_LENGTH ? 'heading' : 'title'}
+            color="accentText"
+            align="center"
+            selectable
+            maxFontSizeMultiplier={1.3}
+            style={code.length <= MAX_SHORT_CODE_LENGTH && styles.code}
+          >
+            {code}
+          </Text>
+        ) : null}
         <Text variant="footnote" color="textSecondary" align="center">
-          {t('codeHint')}
+          {hint}
         </Text>
       </View>
       <View style={[styles.link, { backgroundColor: colors.background }]}>
         <Text variant="subhead" numberOfLines={1} style={styles.url}>
-          {referral.url}
+          {url}
         </Text>
         <IconButton
           icon="copy-outline"
