@@ -56,4 +56,10 @@ jest.mock('react-native-vision-camera-barcode-scanner', () =>
   require('./cameraMock'),
 );
 
+// React Native provides this global on a phone. This one never connects.
+Object.defineProperty(globalThis, 'WebSocket', {
+  configurable: true,
+  value: jest.fn(() => ({ close: jest.fn() })),
+});
+
 export {};
