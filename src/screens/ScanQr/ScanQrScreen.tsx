@@ -32,7 +32,10 @@ export function ScanQrScreen({ navigation }: ScreenProps<'ScanQr'>) {
           label={t('enterCode')}
           icon="keypad-outline"
           variant="secondary"
-          onPress={() => setIsTyping(true)}
+          onPress={() => {
+            clearFailure();
+            setIsTyping(true);
+          }}
         />
       }
     >
