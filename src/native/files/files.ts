@@ -15,6 +15,11 @@ const MODEL_DIRECTORY = `${CachesDirectoryPath}/models`;
 const DOCUMENT_DIRECTORY = `${CachesDirectoryPath}/documents`;
 const TEMPORARY_DIRECTORY = `${CachesDirectoryPath}/downloads`;
 
+/** React Native's `FormData` takes a file descriptor where the DOM's takes a `Blob`. */
+interface NativeFormData {
+  append(fieldName: string, value: unknown): void;
+}
+
 /** Viro needs an ASCII name. The escaping keeps distinct URLs distinct. */
 function getModelPath(url: string) {
   const name = url.replace(
@@ -84,7 +89,11 @@ export function createFilesService(): FilesService {
 
     deleteDocuments: () => deleteIfPresent(DOCUMENT_DIRECTORY),
 
-    async appendToFormData(formData, fieldName, { uri, name, mimeType }) {
+    async appendToFormData(
+      formData: NativeFormData,
+      fieldName,
+      { uri, name, mimeType },
+    ) {
       // Android fails the request when a part has no `type`.
       formData.append(fieldName, { uri, name, type: mimeType });
     },
