@@ -22,6 +22,8 @@ CREATE TABLE campaigns (
     -- Totals of the active drops, stored so that reading a campaign does not scan its drops.
     active_drop_count   integer NOT NULL DEFAULT 0,
     total_coins         integer NOT NULL DEFAULT 0,
+    -- Rises with every change of a drop or question, which invalidates cached drop lists.
+    drops_version       integer NOT NULL DEFAULT 0,
     published_at        timestamptz,
     ended_at            timestamptz,
     created_at          timestamptz NOT NULL,

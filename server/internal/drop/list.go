@@ -8,14 +8,12 @@ import (
 	"gorm.io/gorm"
 
 	"perambo.app/server/internal/campaign"
-	"perambo.app/server/internal/demo"
 	"perambo.app/server/internal/model"
 )
 
 const (
-	detailColumns         = "drops.*, media.byte_count AS asset_byte_count, media.bounding_box"
-	isCompletedColumn     = "drops.id IN (SELECT drop_id FROM completions WHERE user_id = ?) AS is_completed"
-	completionCountColumn = "(SELECT count(*) FROM completions WHERE drop_id = drops.id) AS completion_count"
+	detailColumns    = "drops.*, media.byte_count AS asset_byte_count, media.bounding_box"
+	organizerColumns = detailColumns + ", (SELECT count(*) FROM completions WHERE drop_id = drops.id) AS completion_count"
 )
 
 // Details is a drop with its content.
@@ -33,34 +31,6 @@ func (d Details) isEmptyQuiz() bool {
 	return d.Kind == model.DropQuiz && len(d.Questions) == 0
 }
 
-// ListForPlayer returns the active drops of a campaign that caller has joined, without the correct
-// answers.
-func (s *Service) ListForPlayer(ctx context.Context, caller model.User, campaignID uuid.UUID) ([]Details, error) {
-	db := s.db.WithContext(ctx)
-	parent, _, err := campaign.FindJoined(db, caller, campaignID)
-	if err != nil {
-		return nil, err
-	}
-	filter := db.Where("campaign_id = ? AND deactivated_at IS NULL", campaignID)
-	if parent.IsDemo {
-		filter = filter.Where("assigned_user_id = ?", caller.ID)
-	}
-	drops, err := findDetails(db, filter, isCompletedColumn, caller.ID)
-	if err != nil {
-		return nil, err
-	}
-	for index := range drops {
-		drop := &drops[index]
-		for questionIndex := range drop.Questions {
-			drop.Questions[questionIndex].CorrectOptionID = nil
-		}
-		if parent.IsDemo {
-			demo.TranslateDrop(&drop.Drop, drop.Questions, caller.Locale)
-		}
-	}
-	return drops, nil
-}
-
 // ListForOrganizer returns the active and paused drops of a campaign that caller manages. The drops
 // of the demo are left out, because each reveals where its player is.
 func (s *Service) ListForOrganizer(ctx context.Context, caller model.User, campaignID uuid.UUID) ([]Details, error) {
@@ -68,22 +38,22 @@ func (s *Service) ListForOrganizer(ctx context.Context, caller model.User, campa
 	if _, err := campaign.FindManaged(db, caller, campaignID); err != nil {
 		return nil, err
 	}
-	return findDetails(db, db.Where("campaign_id = ? AND assigned_user_id IS NULL", campaignID), completionCountColumn)
+	return findDetails(db, db.Where("campaign_id = ? AND assigned_user_id IS NULL", campaignID), organizerColumns)
 }
 
 // findOrganizerDetails reads a drop that the transaction tx has locked or inserted.
 func findOrganizerDetails(tx *gorm.DB, id uuid.UUID) (Details, error) {
-	drops, err := findDetails(tx, tx.Where("drops.id = ?", id), completionCountColumn)
+	drops, err := findDetails(tx, tx.Where("drops.id = ?", id), organizerColumns)
 	if err != nil {
 		return Details{}, err
 	}
 	return drops[0], nil
 }
 
-// findDetails returns the drops that match filter, oldest first, with extraColumn selected.
-func findDetails(db, filter *gorm.DB, extraColumn string, columnArgs ...any) ([]Details, error) {
+// findDetails returns the drops that match filter, oldest first, with their questions.
+func findDetails(db, filter *gorm.DB, columns string) ([]Details, error) {
 	var drops []Details
-	err := db.Table("drops").Select(detailColumns+", "+extraColumn, columnArgs...).
+	err := db.Table("drops").Select(columns).
 		Joins("LEFT JOIN media ON media.key = drops.asset_key").Where(filter).Order("drops.id").Find(&drops).Error
 	if err != nil {
 		return nil, fmt.Errorf("list drops: %w", err)

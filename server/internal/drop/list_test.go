@@ -42,9 +42,11 @@ func TestPlayerReceivesTheQuestionsWithoutTheCorrectOption(t *testing.T) {
 func TestCompletionOfAnotherPlayerDoesNotShowAsDone(t *testing.T) {
 	t.Parallel()
 	live := apitest.NewServer(t).NewLiveCampaign()
+	finder := live.NewPlayer()
 
-	live.NewPlayer().Complete(live.Drop).RequireStatus(http.StatusCreated)
+	finder.Complete(live.Drop).RequireStatus(http.StatusCreated)
 
+	assert.True(t, finder.ListDrops()[0].Completed)
 	assert.False(t, live.NewPlayer().ListDrops()[0].Completed)
 }
 
@@ -97,4 +99,17 @@ func TestListOf200DropsCompressesToUnder20KB(t *testing.T) {
 	defer response.Body.Close()
 	assert.Equal(t, "gzip", response.Header.Get("Content-Encoding"))
 	assert.Less(t, response.ContentLength, int64(20_000))
+}
+
+func TestEditOnOneInstanceShowsAtOnceOnAnother(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	live := server.NewLiveCampaign()
+	player := live.NewPlayer()
+	player.Client = player.WithServer(server.StartInstance())
+	require.Len(t, player.ListDrops(), 1)
+
+	live.PatchDrop(live.Drop, apitest.Object{"title": "Silver boot"}).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, "Silver boot", player.ListDrops()[0].Title)
 }

@@ -7,6 +7,7 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"github.com/hashicorp/golang-lru/v2/expirable"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -27,15 +28,18 @@ var ErrNotFound = apperror.NotFound("not_found", "drop not found")
 
 // Service reads and edits drops.
 type Service struct {
-	db     *gorm.DB
-	clock  clock.Clock
-	events *realtime.Publisher
-	media  *media.Service
+	db          *gorm.DB
+	clock       clock.Clock
+	events      *realtime.Publisher
+	media       *media.Service
+	playerLists *expirable.LRU[listKey, []Details]
 }
 
 // NewService returns a Service.
 func NewService(db *gorm.DB, clock clock.Clock, events *realtime.Publisher, media *media.Service) *Service {
-	return &Service{db: db, clock: clock, events: events, media: media}
+	// A lifetime of zero turns expiry off.
+	playerLists := expirable.NewLRU[listKey, []Details](cachedListCount, nil, 0)
+	return &Service{db: db, clock: clock, events: events, media: media, playerLists: playerLists}
 }
 
 // Create adds a drop to a campaign that caller manages.
@@ -73,7 +77,7 @@ func (s *Service) CreateBatch(tx *gorm.DB, parent model.Campaign, drops []model.
 	if err := tx.CreateInBatches(rows, campaign.InsertBatchSize).Error; err != nil {
 		return fmt.Errorf("insert drops: %w", err)
 	}
-	return refreshTotals(tx, parent.ID)
+	return recordChange(tx, parent.ID)
 }
 
 // Update changes, pauses or resumes a drop.
@@ -137,7 +141,7 @@ func (s *Service) changeDrops(
 		if err := change(tx, parent); err != nil {
 			return err
 		}
-		return refreshTotals(tx, campaignID)
+		return recordChange(tx, campaignID)
 	})
 	if err != nil {
 		return err
@@ -179,14 +183,15 @@ func checkLimit(tx *gorm.DB, campaignID uuid.UUID, addedCount int) error {
 	return nil
 }
 
-func refreshTotals(tx *gorm.DB, campaignID uuid.UUID) error {
+// recordChange updates what the campaign row stores about its drops.
+func recordChange(tx *gorm.DB, campaignID uuid.UUID) error {
 	err := tx.Exec(`
-		UPDATE campaigns SET (active_drop_count, total_coins) = (
+		UPDATE campaigns SET drops_version = drops_version + 1, (active_drop_count, total_coins) = (
 			SELECT count(*), coalesce(sum(coins) FILTER (WHERE kind <> 'moment'), 0)
 			FROM drops WHERE campaign_id = campaigns.id AND deactivated_at IS NULL
 		) WHERE id = ?`, campaignID).Error
 	if err != nil {
-		return fmt.Errorf("refresh drop totals: %w", err)
+		return fmt.Errorf("record drop change: %w", err)
 	}
 	return nil
 }

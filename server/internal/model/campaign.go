@@ -51,6 +51,7 @@ type Campaign struct {
 	IsDemo             bool
 	ActiveDropCount    int
 	TotalCoins         int
+	DropsVersion       int
 	PublishedAt        *time.Time
 	EndedAt            *time.Time
 	CreatedAt          time.Time
