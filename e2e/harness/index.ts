@@ -12,3 +12,4 @@ export * from './organizer';
 export * from './drops';
 export * from './applications';
 export * from './organizerTest';
+export * from './editors';

@@ -75,7 +75,11 @@ export function FormScreen<Values extends FieldValues, Body>({
           padded={false}
           scrollRef={scrollRef}
         >
-          <View ref={contentRef} collapsable={false} style={styles.content}>
+          <View
+            ref={contentRef}
+            collapsable={false}
+            style={[styles.content, !subheader && styles.underHeader]}
+          >
             {children}
           </View>
         </Screen>
@@ -100,6 +104,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.lg,
   },
+  underHeader: { paddingTop: spacing.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   submit: { flexGrow: 1 },
 });

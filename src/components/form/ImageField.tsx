@@ -2,6 +2,7 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { radii, spacing, useTheme } from '../../libs/theme';
+import { Badge } from '../Badge';
 import { Field } from '../Field';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -39,12 +40,20 @@ export function ImageField<Values extends FieldValues>(
   ];
 
   const picture = field.value ? (
-    <Image
-      accessibilityIgnoresInvertColors
-      source={{ uri: field.value }}
-      resizeMode={resizeMode}
-      style={StyleSheet.absoluteFill}
-    />
+    <>
+      <Image
+        accessibilityIgnoresInvertColors
+        source={{ uri: field.value }}
+        resizeMode={resizeMode}
+        style={StyleSheet.absoluteFill}
+      />
+      <Badge
+        label={t('image.changeShort')}
+        icon="pencil"
+        tone="overlay"
+        style={styles.changeBadge}
+      />
+    </>
   ) : (
     <View style={styles.prompt}>
       <Icon name="image-outline" size={28} color="accentText" />
@@ -72,19 +81,15 @@ export function ImageField<Values extends FieldValues>(
             >
               {picture}
             </Touchable>
-            {field.value ? (
+            {isOptional && field.value !== '' && (
               <IconButton
-                icon={isOptional ? 'trash-outline' : 'pencil'}
-                label={t(isOptional ? 'image.remove' : 'image.replace', {
-                  label,
-                })}
+                icon="trash-outline"
+                label={t('image.remove', { label })}
                 variant="floating"
-                onPress={
-                  isOptional ? () => field.onChange('') : upload.pickFile
-                }
-                style={styles.cornerButton}
+                onPress={() => field.onChange('')}
+                style={styles.removeButton}
               />
-            ) : null}
+            )}
           </View>
         )}
       </Field>
@@ -102,6 +107,7 @@ const styles = StyleSheet.create({
   },
   emptyFrame: { borderWidth: 1, borderStyle: 'dashed' },
   prompt: { alignItems: 'center', gap: spacing.xs, padding: spacing.sm },
+  changeBadge: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
   progress: { paddingLeft: spacing.md },
-  cornerButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  removeButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });

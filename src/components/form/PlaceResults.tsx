@@ -14,16 +14,20 @@ const MAX_RESULT_COUNT = 5;
 interface PlaceResultsProps {
   searchText: string;
   emptyMessage: string;
-  /** Shown at the right of a result. */
-  getDetail?(place: Place): string | undefined;
+  /** Defaults to the place's region and country. */
+  getSubtitle?(place: Place): string | undefined;
   onSelect(place: Place): void;
+}
+
+function formatRegion({ region, countryCode }: Place) {
+  return [region, countryCode].filter(Boolean).join(', ');
 }
 
 /** The best matches of the server's place search. Mount it only while there is a search text. */
 export function PlaceResults({
   searchText,
   emptyMessage,
-  getDetail,
+  getSubtitle = formatRegion,
   onSelect,
 }: PlaceResultsProps) {
   const { t } = useTranslation('editors');
@@ -49,10 +53,7 @@ export function PlaceResults({
           key={`${place.name} ${place.lat} ${place.lng}`}
           icon="location-outline"
           title={place.name}
-          subtitle={[place.region, place.countryCode]
-            .filter(Boolean)
-            .join(', ')}
-          value={getDetail?.(place)}
+          subtitle={getSubtitle(place)}
           onPress={() => onSelect(place)}
         />
       ))}

@@ -16,7 +16,7 @@ import { PlaceResults } from './PlaceResults';
 import { useField, type FieldBinding } from './useField';
 import { useMyPosition } from './useMyPosition';
 
-const MAP_HEIGHT = 264;
+const MAP_HEIGHT = 240;
 const MAP_PADDING = { top: sizes.header, right: 0, bottom: 0, left: 0 };
 
 interface PositionFieldProps extends Pick<

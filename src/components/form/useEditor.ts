@@ -44,7 +44,6 @@ export function useEditor<Values extends FieldValues, Body, Result>({
       schema as GenericSchema<Values, Body>,
     ),
     defaultValues,
-    mode: 'onChange',
     shouldFocusError: false,
   });
   const [uploadCount, setUploadCount] = useState(0);

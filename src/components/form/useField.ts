@@ -1,5 +1,6 @@
 import {
   useController,
+  useFormContext,
   type Control,
   type FieldPath,
   type FieldPathByValue,
@@ -13,20 +14,27 @@ export interface FieldBinding<Values extends FieldValues, Value> {
   dependentField?: FieldPath<Values>;
 }
 
-/** Binds a control to the form field `name`, which must hold a `Value`. */
+/**
+ * Binds a control to the form field `name`, which must hold a `Value`, and
+ * validates it on each change. The form's own `onChange` mode would also flag
+ * the empty fields of a question that was just added.
+ */
 export function useField<Values extends FieldValues, Value>({
   control,
   name,
   dependentField,
 }: FieldBinding<Values, Value>) {
-  const { field, fieldState } = useController<Values>({
-    control,
-    name,
-    rules: { deps: dependentField },
-  });
+  const { trigger } = useFormContext<Values>();
+  const { field, fieldState } = useController<Values>({ control, name });
+
+  function onChange(value: Value) {
+    field.onChange(value);
+    void trigger(dependentField ? [name, dependentField] : name);
+  }
+
   return {
     value: field.value as Value,
-    onChange: field.onChange as (value: Value) => void,
+    onChange,
     error: fieldState.error?.message,
   };
 }

@@ -11,10 +11,12 @@ import { parseDecimal } from '../../forms/numberInput';
 import { METERS_PER_KILOMETER } from '../../libs/geo/campaignArea';
 import { useTheme } from '../../libs/theme';
 import type { MapViewHandle } from '../../services/map.service';
+import { useLocation } from '../../services/useLocation';
 import { isTimeZoneSupported } from './timeZones';
 
 /** The Atlantic, with Europe and the Americas in view. */
 const WORLD_AREA = { center: { lat: 15, lng: -35 }, radiusM: 4_000_000 };
+const SURROUNDINGS_RADIUS_M = 2000;
 
 /** Clamps a radius that is still being typed, so that the map can always draw it. */
 function getDrawnRadiusM(text: string) {
@@ -46,6 +48,16 @@ export function AreaStep({ campaign }: { campaign?: Campaign }) {
   useEffect(() => {
     fitArea();
   }, [radiusM, hasCenter]);
+
+  // Starts near the organizer if location is already allowed. It never prompts.
+  const { fix } = useLocation(!hasCenter);
+  const showSurroundings = useEffectEvent(() => {
+    if (fix && !center) {
+      mapRef.current?.fitArea({ center: fix, radiusM: SURROUNDINGS_RADIUS_M });
+    }
+  });
+  const hasFix = fix !== null;
+  useEffect(() => showSurroundings(), [hasFix]);
 
   function adoptTimeZone(place: Place) {
     if (!hasSchedule && isTimeZoneSupported(place.timeZone)) {

@@ -128,7 +128,7 @@ export function CampaignEditorScreen({
 }
 
 const styles = StyleSheet.create({
-  introduction: { gap: spacing.xs, marginTop: -spacing.sm },
+  introduction: { gap: spacing.xs },
   stepTitle: { marginTop: spacing.md },
   fields: { gap: spacing.lg },
   hidden: { display: 'none' },

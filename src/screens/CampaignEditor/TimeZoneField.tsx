@@ -58,7 +58,7 @@ function TimeZoneSheet({ value, onSelect, onClose }: TimeZoneSheetProps) {
         <PlaceResults
           searchText={cityName}
           emptyMessage={t('campaign.timeZoneNoResults')}
-          getDetail={({ timeZone }) => timeZone && formatTimeZone(timeZone)}
+          getSubtitle={({ timeZone }) => timeZone && formatTimeZone(timeZone)}
           onSelect={selectPlace}
         />
       ) : (

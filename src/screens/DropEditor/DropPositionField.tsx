@@ -1,7 +1,6 @@
 import { useRef } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { limits } from '../../api/limits.gen';
 import type { Campaign } from '../../api/types';
 import { PositionField } from '../../components/form/PositionField';
 import type { DropValues } from '../../forms/dropForm';
@@ -13,8 +12,7 @@ import type {
   MapViewHandle,
 } from '../../services/map.service';
 
-/** Keeps the largest drop radius in view. */
-const FOCUS_RADIUS_M = limits.DropRadiusM.maximum;
+const MIN_FOCUS_RADIUS_M = 120;
 
 /** The drop's pin and radius within the campaign's area. */
 export function DropPositionField({ campaign }: { campaign: Campaign }) {
@@ -26,6 +24,7 @@ export function DropPositionField({ campaign }: { campaign: Campaign }) {
   });
   const mapRef = useRef<MapViewHandle>(null);
   const area = getCampaignArea(campaign);
+  const focusRadiusM = Math.max(radiusM, MIN_FOCUS_RADIUS_M);
   const circles: MapCircle[] = [
     { ...area, id: 'area', color: fixedColors.grey },
   ];
@@ -48,9 +47,9 @@ export function DropPositionField({ campaign }: { campaign: Campaign }) {
       name="position"
       mapRef={mapRef}
       initialArea={
-        position ? { center: position, radiusM: FOCUS_RADIUS_M } : area
+        position ? { center: position, radiusM: focusRadiusM } : area
       }
-      focusRadiusM={FOCUS_RADIUS_M}
+      focusRadiusM={focusRadiusM}
       pins={pins}
       circles={circles}
     />

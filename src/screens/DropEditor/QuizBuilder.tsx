@@ -4,14 +4,17 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Banner, Button, Field, SectionTitle, Text } from '../../components';
 import { ErrorAnchor } from '../../components/form/ErrorAnchor';
 import { MAX_QUESTION_COUNT, type DropValues } from '../../forms/dropForm';
-import { getNewQuestionValues } from '../../forms/questionForm';
+import {
+  getNewQuestionValues,
+  type QuestionValues,
+} from '../../forms/questionForm';
 import { spacing } from '../../libs/theme';
 import { QuestionCard } from './QuestionCard';
 import { QUESTION_TYPE_ICONS, QUESTION_TYPES } from './questionTypes';
 
 export function QuizBuilder({ isLocked }: { isLocked: boolean }) {
   const { t } = useTranslation('editors');
-  const { control, formState } = useFormContext<DropValues>();
+  const { control, formState, clearErrors } = useFormContext<DropValues>();
   const { fields, append, remove, move } = useFieldArray({
     control,
     name: 'questions',
@@ -19,6 +22,13 @@ export function QuizBuilder({ isLocked }: { isLocked: boolean }) {
   const listError = formState.errors.questions;
   const error = listError?.root?.message ?? listError?.message;
   const canAdd = !isLocked && fields.length < MAX_QUESTION_COUNT;
+
+  function addQuestion(type: QuestionValues['type']) {
+    if (error) {
+      clearErrors('questions');
+    }
+    append(getNewQuestionValues(type), { shouldFocus: false });
+  }
 
   function moveQuestion(index: number, targetIndex: number) {
     move(index, targetIndex);
@@ -65,9 +75,7 @@ export function QuizBuilder({ isLocked }: { isLocked: boolean }) {
                   icon={QUESTION_TYPE_ICONS[type]}
                   variant="secondary"
                   compact
-                  onPress={() =>
-                    append(getNewQuestionValues(type), { shouldFocus: false })
-                  }
+                  onPress={() => addQuestion(type)}
                   style={styles.type}
                 />
               ))}

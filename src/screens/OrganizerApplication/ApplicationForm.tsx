@@ -75,14 +75,15 @@ export function ApplicationForm({ user }: { user: User }) {
       title={t('application.title')}
       submitLabel={t(wasRefused ? 'application.sendAgain' : 'application.send')}
     >
-      {wasRefused && (
+      {wasRefused ? (
         <Banner
           tone="danger"
           title={t(`application.${status}.title`)}
           message={t(`application.${status}.message`)}
         />
+      ) : (
+        <Introduction />
       )}
-      <Introduction />
       <ApplicationFields />
     </FormScreen>
   );

@@ -1,11 +1,11 @@
-import { useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Campaign, Drop } from '../../api/types';
 import { Card } from '../../components';
 import { getCampaignArea } from '../../libs/geo/campaignArea';
 import { useTheme } from '../../libs/theme';
-import type { MapPin } from '../../services/map.service';
+import type { MapPin, MapViewHandle } from '../../services/map.service';
 import { useServices } from '../../services/ServicesContext';
 
 interface DropsMapProps {
@@ -35,6 +35,10 @@ export function DropsMap({ campaign, drops, onDropPress }: DropsMapProps) {
     [drops, t],
   );
 
+  const mapRef = useRef<MapViewHandle>(null);
+  const fitDrops = useEffectEvent(() => mapRef.current?.fitCoordinates(drops));
+  useEffect(() => fitDrops(), [drops.length]);
+
   function handlePinPress(pinId: string) {
     const drop = drops.find(({ id }) => id === pinId);
     if (drop) {
@@ -48,6 +52,7 @@ export function DropsMap({ campaign, drops, onDropPress }: DropsMapProps) {
   return (
     <Card padded={false} style={styles.map}>
       <views.MapView
+        ref={mapRef}
         initialArea={area}
         colorScheme={colorScheme}
         accessibilityLabel={t('drops.map')}

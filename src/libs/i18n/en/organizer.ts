@@ -86,7 +86,7 @@ export const organizer = {
     drops: { title: 'Place a drop', missing: 'Required: one active drop' },
     rewards: {
       title: 'Add a reward',
-      missing: 'Recommended: something to spend coins on',
+      missing: 'Recommended: a use for the coins',
     },
     pickup: {
       title: 'Say where to collect prizes',
