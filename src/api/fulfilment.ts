@@ -1,9 +1,14 @@
-import { onlineManager, useMutation } from '@tanstack/react-query';
+import {
+  onlineManager,
+  useMutation,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useServices } from '../services/ServicesContext';
 import { useCurrentUser, useStores } from '../stores/StoresContext';
 import { useApi } from './ApiContext';
 import { readBody } from './client';
 import { getDuplicateResult, hasErrorCode, isRetryableError } from './errors';
+import { queryKeys } from './queryKeys';
 import type { Redemption } from './types';
 
 /** The server's time is known only to about a second, plus the network's delay. */
@@ -18,6 +23,16 @@ function isFulfilledSince(
     desk?.fulfilledById === userId &&
     Date.parse(fulfilledAt) >= startTime - CLOCK_TOLERANCE_MS
   );
+}
+
+/** Marks the organizer's figures as outdated, without a request for every fan in the queue. */
+function useMarkFiguresStale() {
+  const queryClient = useQueryClient();
+  return () =>
+    queryClient.invalidateQueries({
+      queryKey: queryKeys.organizer,
+      refetchType: 'none',
+    });
 }
 
 /**
@@ -60,7 +75,10 @@ export function useFulfilMutation() {
     }
   }
 
-  return useMutation({ mutationFn: fulfilCode });
+  return useMutation({
+    mutationFn: fulfilCode,
+    onSuccess: useMarkFiguresStale(),
+  });
 }
 
 export function useUndoFulfilmentMutation() {
@@ -78,5 +96,6 @@ export function useUndoFulfilmentMutation() {
         }
       }
     },
+    onSuccess: useMarkFiguresStale(),
   });
 }
