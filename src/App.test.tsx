@@ -27,18 +27,22 @@ describe('session', () => {
     ).toBeOnTheScreen();
   });
 
-  test('the end of a session deletes the user’s documents and reminders', async () => {
+  test('the end of a session deletes the user’s documents and notifications', async () => {
     const { device, services, sockets } = await renderApp({
       routes: { 'GET /me/redemptions': { items: [buildRedemption()] } },
     });
     const deleteDocuments = jest.spyOn(services.files, 'deleteDocuments');
     await screen.findByText('No hunts yet');
+    await services.push.show({ id: '1', title: 'Match ball', body: '' });
     expect(device.getState().reminders).not.toEqual([]);
 
     await act(async () => sockets[0]!.emitClose(4401));
 
     expect(deleteDocuments).toHaveBeenCalled();
-    expect(device.getState().reminders).toEqual([]);
+    expect(device.getState()).toMatchObject({
+      reminders: [],
+      notifications: [],
+    });
   });
 
   test('a role that the server grants adds its tab', async () => {

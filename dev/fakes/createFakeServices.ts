@@ -63,6 +63,7 @@ export function createFakeServices(
             message,
           ],
         })),
+      dismissAll: async () => device.setState({ notifications: [] }),
       replaceReminders: async reminders =>
         device.setState({ reminders: [...reminders] }),
     },

@@ -1,3 +1,4 @@
+import { createTaskQueue } from '../libs/createTaskQueue';
 import type { StorageService } from '../services/storage.service';
 
 /** Android cannot read a row over 2 MB, and a UTF-16 unit takes up to 3 bytes. */
@@ -24,13 +25,7 @@ function splitIntoChunks(text: string): string[] {
  * the previous value intact.
  */
 export function createChunkedStorage(storage: StorageService): StorageService {
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
-  function runExclusively<Result>(operation: () => Promise<Result>) {
-    const result = lastOperation.then(operation, operation);
-    lastOperation = result;
-    return result;
-  }
+  const enqueueTask = createTaskQueue();
 
   async function readSlot(key: string, slot: string) {
     const chunks: string[] = [];
@@ -53,12 +48,12 @@ export function createChunkedStorage(storage: StorageService): StorageService {
 
   return {
     getItem: key =>
-      runExclusively(async () => {
+      enqueueTask(async () => {
         const slot = await storage.getItem(key);
         return slot === null ? null : (await readSlot(key, slot)).join('');
       }),
     setItem: (key, value) =>
-      runExclusively(async () => {
+      enqueueTask(async () => {
         const slot = (await storage.getItem(key)) === 'a' ? 'b' : 'a';
         await clearSlot(key, slot);
         for (const [index, chunk] of splitIntoChunks(value).entries()) {
@@ -67,7 +62,7 @@ export function createChunkedStorage(storage: StorageService): StorageService {
         await storage.setItem(key, slot);
       }),
     removeItem: key =>
-      runExclusively(async () => {
+      enqueueTask(async () => {
         await storage.removeItem(key);
         await clearSlot(key, 'a');
         await clearSlot(key, 'b');

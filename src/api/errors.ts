@@ -25,7 +25,7 @@ export class ApiError extends Error {
  * - `offline`: the device has no connection, so nothing was sent.
  * - `unexpectedResponse`: a proxy or captive portal answered instead of the API.
  */
-export type NetworkFailure =
+type NetworkFailure =
   'offline' | 'unreachable' | 'timeout' | 'unexpectedResponse';
 
 /** No answer of the API arrived. The server may still have processed the request. */

@@ -27,7 +27,7 @@ function useIncomingLinks() {
   }, [links, config, crashReports, preferences]);
 }
 
-/** Removes a user's reminders and documents. `QueryProvider` removes their cache. */
+/** Removes a user's notifications and documents. `QueryProvider` removes their cache. */
 function useCleanupOnUserExit() {
   const { push, files, crashReports } = useServices();
   const { session } = useStores();
@@ -36,6 +36,7 @@ function useCleanupOnUserExit() {
     () =>
       subscribeToUserExit(session, () => {
         push.replaceReminders([]).catch(crashReports.recordError);
+        push.dismissAll().catch(crashReports.recordError);
         files.deleteDocuments().catch(crashReports.recordError);
       }),
     [session, push, files, crashReports],

@@ -9,10 +9,8 @@ import type { PushMessage, Reminder } from '../services/push.service';
 
 const HOUR_MS = 60 * 60 * 1000;
 const EXPIRY_LEAD_TIMES_MS = { day: 24 * HOUR_MS, hour: HOUR_MS };
-/** iOS keeps at most 64 scheduled notifications. */
-export const MAX_REMINDER_COUNT = 64;
 
-export interface NotificationContext {
+interface NotificationContext {
   t: TFunction<'notifications'>;
   settings: NotificationSettings;
   memberships: Membership[];
@@ -77,7 +75,7 @@ function buildExpiryReminders(
   }));
 }
 
-/** The reminders after `serverTime`, soonest first. Their timestamps are server times. */
+/** The reminders after `serverTime`. Their timestamps are server times. */
 export function buildReminders(
   { t, settings, memberships, redemptions }: NotificationContext,
   serverTime: number,
@@ -92,8 +90,5 @@ export function buildReminders(
     ...redemptions
       .filter(({ status }) => status === 'pending')
       .flatMap(redemption => buildExpiryReminders(redemption, t)),
-  ]
-    .filter(({ timestamp }) => timestamp > serverTime)
-    .sort((first, second) => first.timestamp - second.timestamp)
-    .slice(0, MAX_REMINDER_COUNT);
+  ].filter(({ timestamp }) => timestamp > serverTime);
 }

@@ -13,7 +13,6 @@ import {
 import { useServices } from '../services/ServicesContext';
 import { useIsAppActive } from '../services/useIsAppActive';
 import { usePermission } from '../services/usePermission';
-import type { ButtonProps } from './Button';
 import { CameraPermissionGate } from './CameraPermissionGate';
 import { EmptyState } from './EmptyState';
 import { IconButton } from './IconButton';
@@ -30,8 +29,6 @@ interface QrScannerViewProps {
   isPaused?: boolean;
   /** Shrinks to a strip that keeps scanning, or to nothing without a camera. */
   isCompact?: boolean;
-  /** Offered when the camera is denied or fails. */
-  fallbackAction?: ButtonProps;
   style?: StyleProp<ViewStyle>;
   /** Drawn over the camera, in the dark theme. */
   children?: ReactNode;
@@ -47,10 +44,7 @@ export function QrScannerView({ style, ...props }: QrScannerViewProps) {
   }
   return (
     <View style={[styles.container, !props.isCompact && styles.fill, style]}>
-      <CameraPermissionGate
-        message={t('camera.scanReason')}
-        secondaryAction={props.fallbackAction}
-      >
+      <CameraPermissionGate message={t('camera.scanReason')}>
         <Scanner {...props} />
       </CameraPermissionGate>
     </View>
@@ -62,7 +56,6 @@ function Scanner({
   hint,
   isPaused,
   isCompact,
-  fallbackAction,
   children,
 }: QrScannerViewProps) {
   const { t } = useTranslation(['scan', 'common']);
@@ -83,7 +76,6 @@ function Scanner({
           label: t('common:retry'),
           onPress: () => setHasFailed(false),
         }}
-        secondaryAction={fallbackAction}
       />
     );
   }

@@ -43,6 +43,12 @@ it('shows a notification on the registered channel, opening the app on tap', asy
   });
 });
 
+it('dismisses every shown notification', async () => {
+  await createPushService().dismissAll();
+
+  expect(notifee.cancelDisplayedNotifications).toHaveBeenCalledWith();
+});
+
 describe('onMessage', () => {
   it.each(['onForegroundEvent', 'onBackgroundEvent'] as const)(
     'reports a tap that arrives through %s',

@@ -6,12 +6,12 @@ import notifee, {
   type Notification,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
+import { createTaskQueue } from '../libs/createTaskQueue';
 import type {
   PushMessage,
   PushService,
   Reminder,
 } from '../services/push.service';
-import { createTaskQueue } from './createTaskQueue';
 
 const CHANNEL_ID = 'general';
 
@@ -116,6 +116,8 @@ export function createPushService(): PushService {
     async show(message) {
       await notifee.displayNotification(buildNotification(message));
     },
+
+    dismissAll: () => notifee.cancelDisplayedNotifications(),
 
     // Calls run in order, so that an older schedule never outlives a newer one.
     replaceReminders: reminders =>

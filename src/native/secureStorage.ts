@@ -4,8 +4,8 @@ import {
   resetGenericPassword,
   setGenericPassword,
 } from 'react-native-keychain';
+import { createTaskQueue } from '../libs/createTaskQueue';
 import type { StorageService } from '../services/storage.service';
-import { createTaskQueue } from './createTaskQueue';
 
 function getMarkerKey(key: string) {
   return `secureStorage.${key}`;

@@ -25,6 +25,8 @@ export interface PushService {
   /** Reports each notification that the user taps, including one that launched the app. */
   onMessage(listener: (message: PushMessage) => void): Unsubscribe;
   show(message: PushMessage): Promise<void>;
+  /** Removes the notifications that the system is showing. */
+  dismissAll(): Promise<void>;
   /**
    * Makes `reminders` the complete schedule: others are cancelled and past ones
    * are ignored. An empty array cancels all.

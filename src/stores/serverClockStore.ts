@@ -6,7 +6,7 @@ import { createStorePersistOptions } from './persistOptions';
 /** The `Date` header is truncated to whole seconds. */
 const HEADER_RESOLUTION_MS = 1000;
 
-export interface ServerClockStore {
+interface ServerClockStore {
   /** Server time minus device time. */
   offsetMs: number;
   /** Epoch milliseconds by the server's clock, also while offline. */

@@ -5,7 +5,7 @@ import type { StorageService } from '../services/storage.service';
 import { createStorePersistOptions } from './persistOptions';
 
 /** `expired` is signed out because the server refused the token. */
-export type SessionState =
+type SessionState =
   { status: 'signedOut' | 'expired' } | ({ status: 'signedIn' } & Session);
 
 export interface SessionStore {

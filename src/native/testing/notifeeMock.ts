@@ -17,6 +17,7 @@ type EventHandler = (event: Event) => void;
 export default {
   createChannel: jest.fn(),
   displayNotification: jest.fn(),
+  cancelDisplayedNotifications: jest.fn(async () => {}),
   getInitialNotification: jest.fn(
     async (): Promise<{ notification: Notification } | null> => null,
   ),
