@@ -17,11 +17,13 @@ import (
 
 const (
 	maxImageSide = 2048
-	// maxPixelCount admits the 50-megapixel photos of current phones.
-	maxPixelCount = 52_000_000
+	// maxBaselinePixelCount admits the 50-megapixel JPEG photos of current phones. A PNG or a
+	// progressive JPEG takes up to five times the memory per pixel, and gets maxPixelCount.
+	maxBaselinePixelCount = 52_000_000
+	maxPixelCount         = 25_000_000
+	maxSourceSide         = 1 << 16
 	// concurrentPixelCount is the budget of simultaneous decodes. A larger image takes all of it.
 	concurrentPixelCount = 12_000_000
-	jpegQuality          = 88
 )
 
 // imageFormat uses the standard library's codecs, which read one frame and write no metadata.
@@ -36,7 +38,7 @@ type imageFormat struct {
 }
 
 var imageFormats = []imageFormat{
-	{"\xff\xd8\xff", "image/jpeg", ".jpg", jpeg.DecodeConfig, jpeg.Decode, encodeJPEG, readJPEGOrientation},
+	{jpegSignature, "image/jpeg", ".jpg", jpeg.DecodeConfig, jpeg.Decode, encodeJPEG, readJPEGOrientation},
 	{"\x89PNG\r\n\x1a\n", "image/png", ".png", png.DecodeConfig, png.Decode, png.Encode, readPNGOrientation},
 }
 
@@ -72,7 +74,7 @@ func (s *Service) normalizeImage(ctx context.Context, content *io.SectionReader)
 	}, err
 }
 
-// countPixels reads only the header, and fails with image_too_many_pixels past maxPixelCount.
+// countPixels reads only the header, and fails with image_too_many_pixels past the limit.
 func (f imageFormat) countPixels(content *io.SectionReader) (int64, error) {
 	header, err := f.decodeConfig(newBufferedReader(content))
 	if err != nil {
@@ -82,10 +84,14 @@ func (f imageFormat) countPixels(content *io.SectionReader) (int64, error) {
 	if pixelCount == 0 {
 		return 0, apperror.Invalid("image_invalid", "image is %d × %d pixels", header.Width, header.Height)
 	}
+	var limit int64 = maxPixelCount
+	if isBaselineJPEG(content) {
+		limit = maxBaselinePixelCount
+	}
 	// A one-pixel-wide strip would pass the pixel count and still need huge resampling tables.
-	if pixelCount > maxPixelCount || max(header.Width, header.Height) > 1<<16 {
-		return 0, apperror.Invalid("image_too_many_pixels", "image is %d × %d, the limit is %d pixels",
-			header.Width, header.Height, maxPixelCount)
+	if pixelCount > limit || max(header.Width, header.Height) > maxSourceSide {
+		return 0, apperror.Invalid("image_too_many_pixels", "image is %d × %d, the limit is %d pixels and %d a side",
+			header.Width, header.Height, limit, maxSourceSide)
 	}
 	return pixelCount, nil
 }
@@ -98,10 +104,6 @@ func scaleDown(source image.Image) image.Image {
 	}
 	scale := func(side int) int { return cmp.Or((side*maxImageSide+longerSide/2)/longerSide, 1) }
 	return imaging.Resize(source, scale(size.X), scale(size.Y), imaging.CatmullRom)
-}
-
-func encodeJPEG(destination io.Writer, picture image.Image) error {
-	return jpeg.Encode(destination, picture, &jpeg.Options{Quality: jpegQuality})
 }
 
 func newBufferedReader(content *io.SectionReader) io.Reader {

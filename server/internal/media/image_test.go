@@ -120,3 +120,16 @@ func TestUploadChecksThePixelCountBeforeDecoding(t *testing.T) {
 
 	postMedia(player, model.PurposeMoment, headerOnly).RequireProblem(http.StatusUnprocessableEntity, api.ErrorCodeImageTooManyPixels)
 }
+
+func TestUploadAllowsAProgressiveJPEGFewerPixelsThanABaselineOne(t *testing.T) {
+	t.Parallel()
+	player := apitest.NewServer(t).NewUser(model.RolePlayer)
+	const grayFrameOf36Megapixels, startOfScan = "\x00\x0b\x08\x17\x70\x17\x70\x01\x01\x11\x00", "\xff\xda\x00\x08"
+	// A header without image data is invalid once it has passed the pixel limit.
+	expectedCodes := map[string]api.ErrorCode{"\xff\xc0": api.ErrorCodeImageInvalid, "\xff\xc2": api.ErrorCodeImageTooManyPixels}
+
+	for frameMarker, expectedCode := range expectedCodes {
+		headerOnly := []byte("\xff\xd8" + frameMarker + grayFrameOf36Megapixels + startOfScan)
+		postMedia(player, model.PurposeMoment, headerOnly).RequireProblem(http.StatusUnprocessableEntity, expectedCode)
+	}
+}

@@ -13,11 +13,9 @@ import (
 // counts that the file supplies, so a small upload could exhaust memory.
 
 const (
-	jpegMarkerExif        = 0xE1
-	jpegMarkerStartOfScan = 0xDA
-	jpegExifHeader        = "Exif\x00\x00"
-	exifOrientationTag    = 0x0112
-	exifEntryByteCount    = 12
+	jpegExifHeader     = "Exif\x00\x00"
+	exifOrientationTag = 0x0112
+	exifEntryByteCount = 12
 	// maxMetadataBlockCount bounds the JPEG segments or PNG chunks searched for EXIF data.
 	maxMetadataBlockCount = 64
 )
@@ -47,16 +45,10 @@ func (o orientation) apply(source image.Image) image.Image {
 }
 
 func readJPEGOrientation(content io.ReaderAt) orientation {
-	offset := int64(len("\xff\xd8"))
-	for range maxMetadataBlockCount {
-		var header [4 + len(jpegExifHeader)]byte // Marker, length and the start of the payload.
-		if _, err := content.ReadAt(header[:], offset); err != nil || header[1] == jpegMarkerStartOfScan {
-			break
+	for marker, offset := range listJPEGSegments(content) {
+		if marker == jpegMarkerExif && hasSignature(io.NewSectionReader(content, offset, math.MaxUint16), jpegExifHeader) {
+			return readExifOrientation(content, offset+int64(len(jpegExifHeader)))
 		}
-		if header[1] == jpegMarkerExif && string(header[4:]) == jpegExifHeader {
-			return readExifOrientation(content, offset+int64(len(header)))
-		}
-		offset += 2 + int64(binary.BigEndian.Uint16(header[2:]))
 	}
 	return 0
 }
