@@ -18,7 +18,9 @@ test('the link of an ended campaign says so and offers no Join', async ({
   await phone.launchApp({ user: await createUser(), link: campaign.url });
 
   await expect(page.getByText('This campaign has ended')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Join' })).toHaveCount(0);
+  await expect(
+    page.getByRole('button', { name: 'Join', exact: true }),
+  ).toHaveCount(0);
 });
 
 test('an upcoming campaign shows a countdown and can be joined', async ({
@@ -30,7 +32,9 @@ test('an upcoming campaign shows a countdown and can be joined', async ({
   await phone.launchApp({ user: await createUser(), link: campaign.url });
 
   await expect(page.getByText('Starts in 3 days')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Join' })).toBeEnabled();
+  await expect(
+    page.getByRole('button', { name: 'Join', exact: true }),
+  ).toBeEnabled();
 });
 
 test('a member who opens the link is offered the map', async ({
@@ -84,5 +88,7 @@ test('the demo asks for location before it can be joined', async ({
   await page.getByRole('button', { name: 'Try demo' }).click();
   await page.getByRole('button', { name: 'Allow location' }).click();
 
-  await expect(page.getByRole('button', { name: 'Join' })).toBeEnabled();
+  await expect(
+    page.getByRole('button', { name: 'Join', exact: true }),
+  ).toBeEnabled();
 });
