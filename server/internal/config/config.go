@@ -70,9 +70,10 @@ type Apple struct {
 	TeamID     string   `env:"APPLE_TEAM_ID"`
 	KeyID      string   `env:"APPLE_KEY_ID"`
 	PrivateKey string   `env:"APPLE_PRIVATE_KEY"`
-	// ServicesID and RedirectURI are those of the web flow that Android uses.
-	ServicesID  string `env:"APPLE_SERVICES_ID"`
-	RedirectURI string `env:"APPLE_REDIRECT_URI"`
+	// ServicesID is the client ID of the web flow that Android uses.
+	ServicesID string `env:"APPLE_SERVICES_ID"`
+	// RedirectURI is the return URL of that flow, which Load derives from PUBLIC_URL as the app does.
+	RedirectURI string
 }
 
 // Apps describes the published apps, for the landing page and the .well-known files.

@@ -21,6 +21,7 @@ const (
 
 func (c *Config) normalize() error {
 	c.PublicURL = strings.TrimRight(c.PublicURL, "/")
+	c.Apple.RedirectURI = c.PublicURL + "/auth/apple/callback"
 	for _, list := range [][]string{c.TrustedProxies, c.Google.ClientIDs, c.Apple.ClientIDs, c.Apps.IOSAppIDs, c.Apps.AndroidCertFingerprints} {
 		for index, item := range list {
 			list[index] = strings.TrimSpace(item)
@@ -79,11 +80,8 @@ func (s SMTP) validate() error {
 
 func (a Apple) validate() error {
 	values := []string{strings.Join(a.ClientIDs, ""), a.TeamID, a.KeyID, a.PrivateKey}
-	return errors.Join(
-		check(strings.Join(values, "") == "" || !slices.Contains(values, ""),
-			"APPLE_CLIENT_IDS, APPLE_TEAM_ID, APPLE_KEY_ID and APPLE_PRIVATE_KEY must be set together"),
-		check((a.ServicesID == "") == (a.RedirectURI == ""), "APPLE_SERVICES_ID and APPLE_REDIRECT_URI must be set together"),
-	)
+	return check(strings.Join(values, "")+a.ServicesID == "" || !slices.Contains(values, ""),
+		"APPLE_CLIENT_IDS, APPLE_TEAM_ID, APPLE_KEY_ID and APPLE_PRIVATE_KEY must be set together")
 }
 
 func check(isValid bool, format string, args ...any) error {

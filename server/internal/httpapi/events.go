@@ -42,7 +42,7 @@ func (h *handlers) serveEvents(connection *websocket.Conn) {
 	caller, err := h.Sessions.Authenticate(ctx, authentication.Token)
 	switch {
 	case err == nil:
-		h.Hub.Serve(ctx, connection, caller.User, caller.SessionID)
+		h.Hub.Accept(ctx, connection, caller.User, caller.SessionID)
 	case apperror.GetCode(err) == string(api.ErrorCodeUnauthenticated):
 		realtime.Close(connection, realtime.CloseUnauthenticated)
 	default:

@@ -21,9 +21,10 @@ const (
 	// writeTimeout lets a 30 MB model download on a weak signal.
 	writeTimeout = 10 * time.Minute
 	idleTimeout  = 75 * time.Second
-	// maxHeaderBytes fits a 2,000-character place query after percent-encoding, in most scripts.
-	maxHeaderBytes = 8 << 10
 )
+
+// maxHeaderBytes is half of Fiber's default, because every open WebSocket keeps a buffer of this size.
+const maxHeaderBytes = 4 << 10
 
 // Options configure a router.
 type Options struct {

@@ -60,9 +60,10 @@ func NewHub(db *gorm.DB, databaseURL string, logger *slog.Logger, metrics *metri
 	return &Hub{db: db, databaseURL: databaseURL, logger: logger, metrics: metrics, byUser: socketIndex{}, byCampaign: socketIndex{}}
 }
 
-// Serve sends the events of an authenticated user to connection until either side closes it.
-// ctx bounds only the query for the user's campaigns.
-func (h *Hub) Serve(ctx context.Context, connection *websocket.Conn, user model.User, sessionID uuid.UUID) {
+// Accept takes over connection, and sends it the events of an authenticated user until either side
+// closes it. It returns at once, so that an open socket does not keep the request and its grown
+// stack in memory.
+func (h *Hub) Accept(ctx context.Context, connection *websocket.Conn, user model.User, sessionID uuid.UUID) {
 	campaignIDs, err := h.findCampaignIDs(ctx, user)
 	if err != nil {
 		h.logger.Warn("socket refused", "error", err)
@@ -74,8 +75,10 @@ func (h *Hub) Serve(ctx context.Context, connection *websocket.Conn, user model.
 		Close(connection, websocket.CloseTryAgainLater)
 		return
 	}
-	defer h.unregister(client)
-	client.run()
+	go func() {
+		defer h.unregister(client)
+		client.run()
+	}()
 }
 
 func (h *Hub) findCampaignIDs(ctx context.Context, user model.User) ([]uuid.UUID, error) {
@@ -159,7 +162,7 @@ func (h *Hub) deliver(received message) {
 }
 
 // send never blocks: a client whose queue is full is closed, and refetches when it reconnects.
-func (h *Hub) send(client *socket, payload []byte) {
+func (h *Hub) send(client *socket, payload string) {
 	select {
 	case client.queue <- payload:
 	default:
@@ -187,8 +190,8 @@ func (h *Hub) stopAccepting() {
 	}
 }
 
-func encodeEvent(event Event) []byte {
+func encodeEvent(event Event) string {
 	// An Event holds only strings and UUIDs, which always encode.
 	payload, _ := json.Marshal(event)
-	return payload
+	return string(payload)
 }

@@ -28,7 +28,7 @@ type socket struct {
 	sessionID  uuid.UUID
 	// campaignIDs is guarded by the hub's mutex.
 	campaignIDs map[uuid.UUID]bool
-	queue       chan []byte
+	queue       chan string
 	closeCode   chan int
 	closeOnce   sync.Once
 }
@@ -39,7 +39,7 @@ func newSocket(connection *websocket.Conn, userID, sessionID uuid.UUID) *socket 
 		userID:      userID,
 		sessionID:   sessionID,
 		campaignIDs: map[uuid.UUID]bool{},
-		queue:       make(chan []byte, queueCapacity),
+		queue:       make(chan string, queueCapacity),
 		closeCode:   make(chan int, 1),
 	}
 }
@@ -85,7 +85,7 @@ func (s *socket) writeUntilClosed() int {
 	for err == nil {
 		select {
 		case payload := <-s.queue:
-			err = s.write(websocket.TextMessage, payload)
+			err = s.write(websocket.TextMessage, []byte(payload))
 		case <-pings:
 			err = s.write(websocket.PingMessage, nil)
 		case <-expiry:
