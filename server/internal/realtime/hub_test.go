@@ -71,6 +71,26 @@ func TestBroadcastReachesSubscribersAndAdminsOnly(t *testing.T) {
 	requireNoPendingEvent(t, server, stranger, strangerSocket)
 }
 
+func TestNewSocketFollowsTheCampaignsThatItsUserPlaysStaffsOrOwns(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	campaign := server.NewLiveCampaign()
+	clients := []*apitest.Client{campaign.NewPlayer().Client, campaign.NewStaffMember(), campaign.Organizer}
+	// Stopping publishes the events of the set-up, which would subscribe the sockets by themselves.
+	instance := server.StartInstance()
+	server.Stop()
+	var sockets []*apitest.Socket
+	for _, client := range clients {
+		sockets = append(sockets, client.WithServer(instance).OpenSocket())
+	}
+
+	instance.Publisher.PublishToCampaign(campaign.ID, realtime.EventRewards)
+
+	for _, socket := range sockets {
+		assert.Equal(t, &campaign.ID, socket.WaitForEvent(api.LiveEventTypeRewards).CampaignID)
+	}
+}
+
 func TestBurstOfEqualBroadcastsIsCoalescedIntoOne(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
