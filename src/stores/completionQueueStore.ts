@@ -1,5 +1,6 @@
 import { createStore } from 'zustand';
 import type { ErrorCode } from '../api/types';
+import { createTaskQueue } from '../libs/createTaskQueue';
 import type { LocationFix } from '../services/location.service';
 import type { StorageService } from '../services/storage.service';
 
@@ -47,7 +48,7 @@ export function isPending(completion: QueuedCompletion) {
  * truth here: each change reads, writes, and only then updates the state.
  */
 export function createCompletionQueueStore(storage: StorageService) {
-  let lastOperation: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   async function readCompletions(): Promise<QueuedCompletion[]> {
     return JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '[]');
@@ -55,11 +56,7 @@ export function createCompletionQueueStore(storage: StorageService) {
 
   return createStore<CompletionQueueStore>(set => {
     function runInOrder(operation: () => Promise<QueuedCompletion[]>) {
-      const result = lastOperation
-        .then(operation)
-        .then(completions => set({ completions }));
-      lastOperation = result.catch(() => {});
-      return result;
+      return enqueueTask(async () => set({ completions: await operation() }));
     }
 
     function updateCompletions(
