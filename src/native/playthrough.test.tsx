@@ -6,12 +6,8 @@ import { buildDrop, buildMembership, buildUser } from '../testing/fixtures';
 import { createEnvironment } from '../testing/renderWithProviders';
 import { createNativeServices } from './createNativeServices';
 import { gps } from './testing/geolocationMock';
-import {
-  advanceTimers,
-  PLATFORMS,
-  setBuildVariables,
-  setPlatform,
-} from './testing/platform';
+import { advanceTimers } from '../testing/advanceTimers';
+import { PLATFORMS, setBuildVariables, setPlatform } from './testing/platform';
 import {
   getArAvailability,
   ViroTrackingStateConstants,

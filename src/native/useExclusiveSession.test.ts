@@ -1,6 +1,6 @@
 import './testing/mockNativeLibraries';
 import { renderHook } from '@testing-library/react-native';
-import { advanceTimers } from './testing/platform';
+import { advanceTimers } from '../testing/advanceTimers';
 import { TEARDOWN_DELAY_MS, useExclusiveSession } from './useExclusiveSession';
 
 function renderSession(isRequested = true) {

@@ -1,7 +1,7 @@
 import '../testing/mockNativeLibraries';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import type { ArSceneProps } from '../../services/ar.service';
-import { advanceTimers } from '../testing/platform';
+import { advanceTimers } from '../../testing/advanceTimers';
 import { ViroTrackingStateConstants } from '../testing/viroMock';
 import { TEARDOWN_DELAY_MS } from '../useExclusiveSession';
 import { ArScene } from './ArScene';

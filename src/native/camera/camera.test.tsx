@@ -6,7 +6,7 @@ import type {
   QrScannerProps,
 } from '../../services/camera.service';
 import { cameraHardware, emitCameraFrame } from '../testing/cameraMock';
-import { advanceTimers } from '../testing/platform';
+import { advanceTimers } from '../../testing/advanceTimers';
 import { TEARDOWN_DELAY_MS } from '../useExclusiveSession';
 import { CameraView } from './CameraView';
 import { QrScanner } from './QrScanner';

@@ -4,7 +4,8 @@ import { createRef } from 'react';
 import type { MapViewHandle } from '../../services/map.service';
 import { buildMap, buildPin, MAP_CENTER } from '../testing/mapFixtures';
 import { nativeMap, redrawMarker } from '../testing/mapsMock';
-import { advanceTimers, setBuildVariables } from '../testing/platform';
+import { advanceTimers } from '../../testing/advanceTimers';
+import { setBuildVariables } from '../testing/platform';
 import { mapStyles } from './mapStyles';
 
 const COORDINATE = { latitude: 38.7, longitude: -9.1 };

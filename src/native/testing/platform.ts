@@ -1,4 +1,3 @@
-import { act } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import Config from 'react-native-config';
 
@@ -23,8 +22,4 @@ export function setBuildVariables(variables: Record<string, string>) {
 /** An error as a native module rejects with it. */
 export function createNativeError(code: string, message = code) {
   return Object.assign(new Error(message), { code });
-}
-
-export function advanceTimers(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }

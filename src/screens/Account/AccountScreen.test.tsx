@@ -18,15 +18,7 @@ async function renderAccount(options?: EnvironmentOptions) {
   const { session, completionQueue } = view.stores;
   const queueCompletion = (userId = 'user-1') =>
     act(() =>
-      completionQueue.getState().enqueue({
-        userId,
-        dropId: 'drop-1',
-        campaignId: 'campaign-1',
-        title: 'Golden boot',
-        coins: 20,
-        fix: { lat: 1, lng: 2, accuracyM: 5, timestamp: 0, mocked: false },
-        completedAt: '2027-06-12T18:00:00Z',
-      }),
+      completionQueue.getState().enqueue(buildQueuedCompletion({ userId })),
     );
   return {
     ...view,

@@ -21,9 +21,11 @@ const DROPS = Array.from({ length: 2000 }, (_, index) =>
   }),
 );
 
-const getPosition = (northM: number) => offsetPosition(DEFAULT_POSITION, { northM });
+const getPosition = (northM: number) =>
+  offsetPosition(DEFAULT_POSITION, { northM });
 
-const listRenderedPinIds = () => Marker.mock.calls.flatMap(([props]) => props.identifier ?? []);
+const listRenderedPinIds = () =>
+  Marker.mock.calls.flatMap(([props]) => props.identifier ?? []);
 
 it('renders only the pin whose state a fix changes, among 2,000', async () => {
   jest.useFakeTimers();
@@ -31,7 +33,9 @@ it('renders only the pin whose state a fix changes, among 2,000', async () => {
   const { device } = await renderHunt({
     drops: DROPS,
     device: { position: getPosition(-55) },
-    services: { views: { ...createFakeServices().views, MapView: GoogleMapView } },
+    services: {
+      views: { ...createFakeServices().views, MapView: GoogleMapView },
+    },
   });
   fireEvent(await screen.findByTestId('MapView'), 'regionChangeComplete', {
     latitude: DEFAULT_POSITION.lat,
