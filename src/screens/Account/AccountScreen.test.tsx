@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildQueuedCompletion } from '../../testing/buildQueuedCompletion';
 import { buildCampaign, buildUser } from '../../testing/fixtures';
 import { failConnection } from '../../testing/mockApi';
 import { pressButton } from '../../testing/pressButton';
