@@ -7,7 +7,7 @@ import { useRef } from 'react';
 import type { LocationFix } from '../services/location.service';
 import { useApi } from './ApiContext';
 import { readBody } from './client';
-import { getDuplicateResult, isRetryableError } from './errors';
+import { getDuplicateResult } from './errors';
 import { writeCoinBalance } from './memberships';
 import { queryKeys } from './queryKeys';
 import type { Drop, Membership, Schemas } from './types';
@@ -88,19 +88,18 @@ export function usePostCompletion() {
 /** Completes a quiz or a moment, which the server accepts only online. */
 export function useCompleteDropMutation({ id, campaignId }: Drop) {
   const postCompletion = usePostCompletion();
-  const hasUnansweredRequestRef = useRef(false);
+  const attemptCountRef = useRef(0);
 
   return useMutation({
-    mutationFn: (input: Pick<CompletionInput, 'fix' | 'answers'>) =>
-      postCompletion({
+    mutationFn(input: Pick<CompletionInput, 'fix' | 'answers'>) {
+      attemptCountRef.current += 1;
+      return postCompletion({
         ...input,
         dropId: id,
         campaignId,
         source: 'online',
-        isRetry: hasUnansweredRequestRef.current,
-      }),
-    onError(error) {
-      hasUnansweredRequestRef.current ||= isRetryableError(error);
+        isRetry: attemptCountRef.current > 1,
+      });
     },
   });
 }

@@ -58,6 +58,7 @@ jest.mock('react-native-vision-camera-barcode-scanner', () =>
 
 // React Native provides this global on a phone. This one never connects.
 Object.defineProperty(globalThis, 'WebSocket', {
+  writable: true,
   configurable: true,
   value: jest.fn(() => ({ close: jest.fn() })),
 });

@@ -148,6 +148,15 @@ it('lists the drops by distance, finished ones last, when there is no Maps key',
   expect(screen.queryByTestId('map')).toBeNull();
 });
 
+it('takes a screen reader from a row of the list straight to its sheet', async () => {
+  await renderHunt({ device: { hasMapsKey: false } });
+
+  await openDropSheet();
+
+  expect(screen.queryByRole('button', { name: /^Golden boot, / })).toBeNull();
+  expect(getButton('Play')).toBeEnabled();
+});
+
 it('vibrates once when a drop comes into range', async () => {
   const { device } = await renderHunt({
     device: { position: getPosition(45) },

@@ -80,6 +80,7 @@ export function HuntView({
       {isListShown && (
         <ListLayout
           {...layoutProps}
+          isSheetOpen={selectedDrop !== undefined}
           onShowMap={closeList ?? undefined}
           onRefresh={onRefresh}
         />

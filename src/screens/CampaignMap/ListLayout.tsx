@@ -11,6 +11,7 @@ import type { HuntLayoutProps } from './MapLayout';
 interface ListLayoutProps extends HuntLayoutProps {
   /** Absent when the app has no Maps key. */
   onShowMap?(): void;
+  isSheetOpen: boolean;
   onRefresh(): unknown;
 }
 
@@ -42,6 +43,8 @@ export function ListLayout({
 
   return (
     <View
+      // A screen reader would otherwise reach Play only after the last row.
+      aria-hidden={props.isSheetOpen}
       style={[
         StyleSheet.absoluteFill,
         { backgroundColor: colors.background, paddingTop: insets.top },
