@@ -57,7 +57,12 @@ func (s *Service) Create(tx *gorm.DB, userID uuid.UUID) (string, error) {
 	if err := tx.Create(&session).Error; err != nil {
 		return "", fmt.Errorf("create session: %w", err)
 	}
-	return jwt.NewWithClaims(jwt.SigningMethodHS256, jwt.RegisteredClaims{ID: session.ID.String()}).SignedString(s.signingKey)
+	return s.SignToken(session.ID)
+}
+
+// SignToken returns the token of a session row.
+func (s *Service) SignToken(sessionID uuid.UUID) (string, error) {
+	return jwt.NewWithClaims(jwt.SigningMethodHS256, jwt.RegisteredClaims{ID: sessionID.String()}).SignedString(s.signingKey)
 }
 
 // Authenticate returns the caller that token names and renews the session. It returns

@@ -4,6 +4,7 @@ package glbtest
 import (
 	"encoding/binary"
 	"encoding/json"
+	"errors"
 	"maps"
 	"strings"
 	"testing"
@@ -25,25 +26,37 @@ const triangle = `{
 	"buffers": [{"byteLength": 40}]
 }`
 
-// BuildTriangle returns a model of one triangle with the indices 2, 0, 1. The members of the JSON
-// object overrides replace those of its document, and paddingByteCount zeros follow its geometry.
+// BuildTriangle is EncodeTriangle that must succeed.
 func BuildTriangle(t testing.TB, overrides string, paddingByteCount int) []byte {
 	t.Helper()
+	content, err := EncodeTriangle(overrides, paddingByteCount)
+	require.NoError(t, err)
+	return content
+}
+
+// EncodeTriangle returns a model of one triangle with the indices 2, 0, 1. The members of the JSON
+// object overrides replace those of its document, and paddingByteCount zeros follow its geometry.
+func EncodeTriangle(overrides string, paddingByteCount int) ([]byte, error) {
 	var document, replacements map[string]json.RawMessage
-	require.NoError(t, json.Unmarshal([]byte(triangle), &document))
-	require.NoError(t, json.Unmarshal([]byte(overrides), &replacements))
+	if err := errors.Join(json.Unmarshal([]byte(triangle), &document), json.Unmarshal([]byte(overrides), &replacements)); err != nil {
+		return nil, err
+	}
 	maps.Copy(document, replacements)
 	encoded, err := json.Marshal(document)
-	require.NoError(t, err)
+	if err != nil {
+		return nil, err
+	}
 	encoded = append(encoded, strings.Repeat(" ", -len(encoded)&3)...)
 
 	geometry, err := binary.Append(nil, binary.LittleEndian, []float32{0, 0, 0, 2, 0, 0, 0, 4, 0})
-	require.NoError(t, err)
+	if err != nil {
+		return nil, err
+	}
 	geometry = append(append(geometry, 0, 2, 0, 1), make([]byte, paddingByteCount)...)
 
 	body := appendChunk(appendChunk(nil, "JSON", encoded), "BIN\x00", geometry)
 	header := binary.LittleEndian.AppendUint32([]byte("glTF\x02\x00\x00\x00"), uint32(12+len(body)))
-	return append(header, body...)
+	return append(header, body...), nil
 }
 
 func appendChunk(body []byte, chunkType string, content []byte) []byte {
