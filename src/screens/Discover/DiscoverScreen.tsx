@@ -11,6 +11,7 @@ import {
 } from '../../components';
 import { QueryState } from '../../components/QueryState';
 import { ScreenList } from '../../components/ScreenList';
+import { StaffDeskCard } from '../../components/StaffDeskCard';
 import { getCampaignPhase } from '../../libs/rules/campaignPhase';
 import { sortMemberships } from '../../libs/rules/membershipOrder';
 import { spacing } from '../../libs/theme';
@@ -65,6 +66,7 @@ export function DiscoverScreen({ navigation }: TabScreenProps<'Discover'>) {
           style={styles.action}
         />
       </View>
+      <StaffDeskCard style={styles.desk} />
       <QueryState
         query={query}
         inset
@@ -107,5 +109,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.sm,
   },
+  desk: { marginHorizontal: spacing.screen, marginTop: spacing.sm },
   action: { flexGrow: 1, minWidth: '45%', paddingHorizontal: spacing.md },
 });
