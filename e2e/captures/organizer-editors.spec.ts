@@ -140,3 +140,8 @@ test('Reward errors', async ({
   await getButton(page, t('editors:reward.save')).click();
   await captureScreen('reward-editor-errors');
 });
+
+test('Without a Maps key', async ({ openNewDrop, captureScreen }) => {
+  await openNewDrop(await createCampaign(), { hasMapsKey: false });
+  await captureScreen('drop-editor-without-map');
+});

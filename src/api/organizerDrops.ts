@@ -6,6 +6,7 @@ import { staleTimes } from './queryClient';
 import { queryKeys } from './queryKeys';
 import type { Drop, Schemas } from './types';
 import { updateCachedData } from './updateCachedData';
+import { upsertItem } from './upsertItem';
 
 function getDropsKey(campaignId: string) {
   return [...queryKeys.organizerCampaign(campaignId), 'drops'];
@@ -40,9 +41,7 @@ function useDropMutation<Variables>(
     mutationFn: (variables: Variables) => readBody(request(variables)),
     onSuccess: saved => {
       updateCachedData<Drop[]>(queryClient, getDropsKey(campaignId), drops =>
-        drops.some(({ id }) => id === saved.id)
-          ? drops.map(drop => (drop.id === saved.id ? saved : drop))
-          : [...drops, saved],
+        upsertItem(drops, saved),
       );
       void refetchCampaign({ exact: true });
     },
@@ -79,12 +78,20 @@ export function useSetDropActiveMutation({ id, campaignId }: Drop) {
 }
 
 /** The server pauses a drop that has completions instead of deleting it. */
-export function useDeleteDropMutation({ id, campaignId }: Drop) {
+export function useDeleteDropMutation(drop: Drop) {
+  const { id, campaignId } = drop;
   const api = useApi();
+  const queryClient = useQueryClient();
   const refetchCampaign = useRefetchOrganizerCampaign(campaignId);
   return useMutation({
     mutationFn: () =>
       api.DELETE('/organizer/drops/{id}', { params: { path: { id } } }),
-    onSuccess: () => refetchCampaign(),
+    onSuccess: () =>
+      updateCachedData<Drop[]>(queryClient, getDropsKey(campaignId), drops =>
+        drop.completionCount
+          ? upsertItem(drops, { ...drop, active: false })
+          : drops.filter(other => other.id !== id),
+      ),
+    onSettled: () => void refetchCampaign(),
   });
 }

@@ -1,10 +1,13 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from './ApiContext';
 import { readBody } from './client';
 import { useRefetchOrganizerCampaign } from './organizerCampaigns';
 import { staleTimes } from './queryClient';
+import { queryKeys } from './queryKeys';
 import { createRewardsQuery } from './rewards';
 import type { Reward, Schemas } from './types';
+import { updateCachedData } from './updateCachedData';
+import { upsertItem } from './upsertItem';
 
 /** Polls the stock, because an admin gets no live events of another organizer's campaign. */
 export function useOrganizerRewardsQuery(campaignId: string) {
@@ -17,6 +20,7 @@ export function useOrganizerRewardsQuery(campaignId: string) {
 /** Creates a reward, or updates the reward `rewardId`. */
 export function useSaveRewardMutation(campaignId: string, rewardId?: string) {
   const api = useApi();
+  const queryClient = useQueryClient();
   const refetchCampaign = useRefetchOrganizerCampaign(campaignId);
   return useMutation({
     mutationFn: (body: Schemas['RewardCreation']) =>
@@ -31,18 +35,30 @@ export function useSaveRewardMutation(campaignId: string, rewardId?: string) {
               body,
             }),
       ),
-    onSuccess: () => refetchCampaign(),
-    // A request whose response was lost may still have succeeded.
-    onError: () => void refetchCampaign(),
+    onSuccess: saved =>
+      updateCachedData<Reward[]>(
+        queryClient,
+        queryKeys.rewards(campaignId),
+        rewards => upsertItem(rewards, saved),
+      ),
+    // Also after a failure: a request whose response was lost may have succeeded.
+    onSettled: () => void refetchCampaign(),
   });
 }
 
 export function useDeleteRewardMutation({ id, campaignId }: Reward) {
   const api = useApi();
+  const queryClient = useQueryClient();
   const refetchCampaign = useRefetchOrganizerCampaign(campaignId);
   return useMutation({
     mutationFn: () =>
       api.DELETE('/organizer/rewards/{id}', { params: { path: { id } } }),
-    onSuccess: () => refetchCampaign(),
+    onSuccess: () =>
+      updateCachedData<Reward[]>(
+        queryClient,
+        queryKeys.rewards(campaignId),
+        rewards => rewards.filter(other => other.id !== id),
+      ),
+    onSettled: () => void refetchCampaign(),
   });
 }

@@ -1,4 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import {
   useForm,
@@ -10,6 +11,7 @@ import { Keyboard } from 'react-native';
 import type { GenericSchema } from 'valibot';
 import { ApiError } from '../../api/errors';
 import { useErrorMessages } from '../../api/useErrorMessages';
+import { useToast } from '../Toast';
 import { useAsyncAction } from '../useAsyncAction';
 import { useErrorScroll } from './useErrorScroll';
 import { useLeaveGuard } from './useLeaveGuard';
@@ -39,11 +41,15 @@ export function useEditor<Values extends FieldValues, Body, Result>({
   onStepBack,
 }: EditorOptions<Values, Body, Result>) {
   const { getErrorMessage, getFieldErrorMessage } = useErrorMessages();
+  const navigation = useNavigation();
+  const { showToast } = useToast();
   const form = useForm<Values, unknown, Body>({
     resolver: valibotResolver<Values, unknown, Body>(
       schema as GenericSchema<Values, Body>,
     ),
     defaultValues,
+    // Otherwise any invalid field stops the rules that compare two others.
+    criteriaMode: 'all',
     shouldFocusError: false,
   });
   const [uploadCount, setUploadCount] = useState(0);
@@ -77,8 +83,18 @@ export function useEditor<Values extends FieldValues, Body, Result>({
   }
 
   function finishSaving(result: Result) {
+    // If the user left during the request, `onSaved` would close another screen.
+    if (navigation.isFocused()) {
+      leaveGuard.allowLeaving();
+      onSaved?.(result);
+    }
+  }
+
+  /** Closes the editor after its record was saved or deleted. */
+  function closeWithToast(message: string) {
     leaveGuard.allowLeaving();
-    onSaved?.(result);
+    showToast(message, 'success');
+    navigation.goBack();
   }
 
   const submission = useAsyncAction(() => {
@@ -106,6 +122,7 @@ export function useEditor<Values extends FieldValues, Body, Result>({
     isUploading,
     setUploadCount,
     validateFields,
+    closeWithToast,
     submit: submission.run,
     isSaving: submission.isRunning,
     saveError: submission.error ? getErrorMessage(submission.error) : undefined,

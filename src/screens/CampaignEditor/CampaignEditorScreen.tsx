@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSaveCampaignMutation } from '../../api/organizerCampaigns';
 import type { Campaign } from '../../api/types';
-import { SectionTabs, StepIndicator, Text, useToast } from '../../components';
+import { SectionTabs, StepIndicator } from '../../components';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useEditor } from '../../components/form/useEditor';
+import { ScreenIntro } from '../../components/ScreenIntro';
 import {
   createCampaignSchema,
   getCampaignValues,
@@ -40,12 +41,10 @@ function StepIntroduction({ step }: { step: CampaignStep }) {
         current={CAMPAIGN_STEPS.indexOf(step) + 1}
         total={CAMPAIGN_STEPS.length}
       />
-      <Text role="heading" variant="title" style={styles.stepTitle}>
-        {t(`campaign.${step}.title`)}
-      </Text>
-      <Text variant="subhead" color="textSecondary">
-        {t(`campaign.${step}.message`)}
-      </Text>
+      <ScreenIntro
+        title={t(`campaign.${step}.title`)}
+        message={t(`campaign.${step}.message`)}
+      />
     </View>
   );
 }
@@ -57,7 +56,6 @@ export function CampaignEditorScreen({
 }: ScreenProps<'CampaignEditor'>) {
   const { campaign } = route.params;
   const { t } = useTranslation(['editors', 'common']);
-  const { showToast } = useToast();
   const { config } = useServices();
   const { deviceLocale } = useLocale();
   const user = useCurrentUser();
@@ -69,8 +67,7 @@ export function CampaignEditorScreen({
 
   function handleSaved({ id: campaignId }: Campaign) {
     if (campaign) {
-      showToast(t('campaign.saved'), 'success');
-      navigation.goBack();
+      editor.closeWithToast(t('campaign.saved'));
     } else {
       navigation.replace('OrganizerCampaign', { campaignId });
     }
@@ -128,8 +125,7 @@ export function CampaignEditorScreen({
 }
 
 const styles = StyleSheet.create({
-  introduction: { gap: spacing.xs },
-  stepTitle: { marginTop: spacing.md },
+  introduction: { gap: spacing.lg, marginBottom: -spacing.sm },
   fields: { gap: spacing.lg },
   hidden: { display: 'none' },
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { useSaveDropMutation } from '../../api/organizerDrops';
-import { Button, useToast } from '../../components';
+import { Button } from '../../components';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useEditor } from '../../components/form/useEditor';
 import {
@@ -22,14 +22,7 @@ export function DropEditorScreen({
 }: ScreenProps<'DropEditor'>) {
   const { campaign, drop } = route.params;
   const { t } = useTranslation('editors');
-  const { showToast } = useToast();
   const rules = useFieldRules();
-
-  function leaveWithToast(message: string) {
-    editor.leaveGuard.allowLeaving();
-    showToast(message, 'success');
-    navigation.goBack();
-  }
 
   const editor = useEditor({
     schema: createDropSchema(rules, campaign),
@@ -40,7 +33,7 @@ export function DropEditorScreen({
       assetUrl: 'model',
     },
     save: useSaveDropMutation(campaign.id, drop?.id).mutateAsync,
-    onSaved: () => leaveWithToast(t('drop.saved')),
+    onSaved: (): void => editor.closeWithToast(t('drop.saved')),
   });
 
   async function openPreview() {
@@ -63,14 +56,14 @@ export function DropEditorScreen({
           label={t('drop.preview')}
           icon="eye-outline"
           variant="secondary"
-          disabled={editor.isUploading}
+          disabled={editor.isUploading || editor.isSaving}
           onPress={openPreview}
         />
       }
     >
       <DropPositionField campaign={campaign} />
       <DropFields isLocked={Boolean(drop?.completionCount)} />
-      {drop && <DropDeletion drop={drop} onDeleted={leaveWithToast} />}
+      {drop && <DropDeletion drop={drop} onDeleted={editor.closeWithToast} />}
     </FormScreen>
   );
 }

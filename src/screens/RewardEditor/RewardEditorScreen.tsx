@@ -6,7 +6,7 @@ import {
   useSaveRewardMutation,
 } from '../../api/organizerRewards';
 import type { Reward } from '../../api/types';
-import { Card, Text, useToast } from '../../components';
+import { Card, Text } from '../../components';
 import { DeleteButton } from '../../components/form/DeleteButton';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useEditor } from '../../components/form/useEditor';
@@ -42,27 +42,17 @@ function RewardDeletion({ reward, onDeleted }: RewardDeletionProps) {
   );
 }
 
-export function RewardEditorScreen({
-  route,
-  navigation,
-}: ScreenProps<'RewardEditor'>) {
+export function RewardEditorScreen({ route }: ScreenProps<'RewardEditor'>) {
   const { campaign, reward: snapshot } = route.params;
   const { t } = useTranslation('editors');
-  const { showToast } = useToast();
   const { data: rewards } = useOrganizerRewardsQuery(campaign.id);
   const reward = rewards?.find(({ id }) => id === snapshot?.id) ?? snapshot;
-
-  function leaveWithToast(message: string) {
-    editor.leaveGuard.allowLeaving();
-    showToast(message, 'success');
-    navigation.goBack();
-  }
 
   const editor = useEditor({
     schema: createRewardSchema(useFieldRules(), useServerTime(), reward),
     defaultValues: getRewardValues(campaign, snapshot),
     save: useSaveRewardMutation(campaign.id, reward?.id).mutateAsync,
-    onSaved: () => leaveWithToast(t('reward.saved')),
+    onSaved: (): void => editor.closeWithToast(t('reward.saved')),
   });
 
   return (
@@ -81,7 +71,7 @@ export function RewardEditorScreen({
       {reward && (
         <RewardDeletion
           reward={reward}
-          onDeleted={() => leaveWithToast(t('reward.delete.done'))}
+          onDeleted={() => editor.closeWithToast(t('reward.delete.done'))}
         />
       )}
     </FormScreen>
