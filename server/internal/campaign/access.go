@@ -1,13 +1,11 @@
 package campaign
 
 import (
-	"errors"
-	"fmt"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"perambo.app/server/internal/apperror"
+	"perambo.app/server/internal/database"
 	"perambo.app/server/internal/ledger"
 	"perambo.app/server/internal/model"
 )
@@ -55,27 +53,16 @@ func FindJoined(db *gorm.DB, caller model.User, id uuid.UUID) (model.Campaign, m
 	if err != nil {
 		return model.Campaign{}, model.Membership{}, err
 	}
-	var membership model.Membership
-	err = db.Take(&membership, "user_id = ? AND campaign_id = ?", caller.ID, id).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return found, membership, ErrNotMember
-	}
-	if err != nil {
-		return found, membership, fmt.Errorf("find membership: %w", err)
-	}
-	return found, membership, nil
+	membership, err := database.Take[model.Membership](db.Where("user_id = ? AND campaign_id = ?", caller.ID, id), ErrNotMember)
+	return found, membership, err
 }
 
 func takeVisible(query *gorm.DB, viewer *model.User) (model.Campaign, error) {
-	var found model.Campaign
-	err := query.Take(&found).Error
-	if err != nil && !errors.Is(err, gorm.ErrRecordNotFound) {
-		return model.Campaign{}, fmt.Errorf("find campaign: %w", err)
-	}
-	if err != nil || !found.IsVisibleTo(viewer) {
+	found, err := database.Take[model.Campaign](query, ErrNotFound)
+	if err == nil && !found.IsVisibleTo(viewer) {
 		return model.Campaign{}, ErrNotFound
 	}
-	return found, nil
+	return found, err
 }
 
 func requireOrganizer(caller model.User) error {

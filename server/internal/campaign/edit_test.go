@@ -2,6 +2,8 @@ package campaign_test
 
 import (
 	"net/http"
+	"os"
+	"path/filepath"
 	"strings"
 	"testing"
 	"time"
@@ -13,6 +15,7 @@ import (
 	"perambo.app/server/internal/apitest"
 	"perambo.app/server/internal/geo"
 	"perambo.app/server/internal/model"
+	"perambo.app/server/internal/place/geonames"
 )
 
 func patch(target *apitest.Campaign, body apitest.Object) *apitest.Response {
@@ -140,4 +143,20 @@ func TestAreaMustKeepEveryDropInside(t *testing.T) {
 		patch(draft, change).RequireFieldError("radiusKm", api.FieldErrorCodeDropsOutsideArea)
 	}
 	patch(draft, apitest.Object{"radiusKm": 1.6}).RequireStatus(http.StatusOK)
+}
+
+func TestAreaNameFollowsTheCenter(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	lisbon := geonames.Record{ID: 1, Name: "Lisbon", Point: apitest.Center, FeatureClass: "P", FeatureCode: "PPLC", CountryCode: "PT"}
+	dumpPath := filepath.Join(t.TempDir(), "places.txt")
+	require.NoError(t, os.WriteFile(dumpPath, []byte(lisbon.FormatLine()), 0o600))
+	_, err := server.Places.ImportFile(t.Context(), dumpPath)
+	require.NoError(t, err)
+	draft := server.NewDraft()
+	require.Equal(t, new("Lisbon"), draft.AreaName)
+
+	patch(draft, apitest.Object{"centerLng": -30}).RequireStatus(http.StatusOK)
+
+	assert.Nil(t, reload(draft).AreaName)
 }

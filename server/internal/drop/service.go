@@ -3,7 +3,6 @@ package drop
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -14,6 +13,7 @@ import (
 	"perambo.app/server/internal/apperror"
 	"perambo.app/server/internal/campaign"
 	"perambo.app/server/internal/clock"
+	"perambo.app/server/internal/database"
 	"perambo.app/server/internal/ledger"
 	"perambo.app/server/internal/media"
 	"perambo.app/server/internal/model"
@@ -161,15 +161,7 @@ func (s *Service) checkEditable(parent model.Campaign) error {
 }
 
 func findDrop(db *gorm.DB, id uuid.UUID) (model.Drop, error) {
-	var found model.Drop
-	err := db.Take(&found, "id = ?", id).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return found, ErrNotFound
-	}
-	if err != nil {
-		return found, fmt.Errorf("find drop: %w", err)
-	}
-	return found, nil
+	return database.Take[model.Drop](db.Where("id = ?", id), ErrNotFound)
 }
 
 func checkLimit(tx *gorm.DB, campaignID uuid.UUID, addedCount int) error {

@@ -11,6 +11,7 @@ import (
 
 	"perambo.app/server/internal/apperror"
 	"perambo.app/server/internal/campaign"
+	"perambo.app/server/internal/database"
 	"perambo.app/server/internal/demo"
 	"perambo.app/server/internal/geo"
 	"perambo.app/server/internal/ledger"
@@ -128,12 +129,6 @@ func (s *Service) MoveDemo(ctx context.Context, caller model.User, campaignID uu
 }
 
 func lockUser(tx *gorm.DB, userID uuid.UUID, locking clause.Locking) error {
-	err := tx.Clauses(locking).Select("id").Take(&model.User{}, "id = ?", userID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return campaign.ErrCallerDeleted
-	}
-	if err != nil {
-		return fmt.Errorf("lock user: %w", err)
-	}
-	return nil
+	_, err := database.Take[model.User](tx.Clauses(locking).Select("id").Where("id = ?", userID), campaign.ErrCallerDeleted)
+	return err
 }

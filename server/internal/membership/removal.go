@@ -2,7 +2,6 @@ package membership
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"slices"
 
@@ -11,6 +10,7 @@ import (
 
 	"perambo.app/server/internal/apperror"
 	"perambo.app/server/internal/campaign"
+	"perambo.app/server/internal/database"
 	"perambo.app/server/internal/demo"
 	"perambo.app/server/internal/ledger"
 	"perambo.app/server/internal/model"
@@ -28,13 +28,9 @@ var anonymizeStatements = []string{
 // manages. Their pending redemptions are refunded and return to stock. A repeat changes nothing.
 func (s *Service) Block(ctx context.Context, caller model.User, membershipID uuid.UUID) error {
 	db := s.db.WithContext(ctx)
-	var blocked model.Membership
-	err := db.Take(&blocked, "id = ?", membershipID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return apperror.NotFound("not_found", "membership not found")
-	}
+	blocked, err := database.Take[model.Membership](db.Where("id = ?", membershipID), apperror.NotFound("not_found", "membership not found"))
 	if err != nil {
-		return fmt.Errorf("find membership: %w", err)
+		return err
 	}
 	if _, err := campaign.FindManaged(db, caller, blocked.CampaignID); err != nil {
 		return err

@@ -11,6 +11,7 @@ import (
 
 	"perambo.app/server/internal/apperror"
 	"perambo.app/server/internal/campaign"
+	"perambo.app/server/internal/database"
 	"perambo.app/server/internal/ledger"
 	"perambo.app/server/internal/model"
 	"perambo.app/server/internal/ratelimit"
@@ -150,13 +151,5 @@ func (s *Service) findTypedCode(ctx context.Context, caller model.User, typedCod
 }
 
 func findDeskRow(db *gorm.DB, caller model.User, code string) (deskRow, error) {
-	var row deskRow
-	err := queryTickets(db).Select(deskColumns, caller.ID).Take(&row, "code = ?", code).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return row, errRedemptionNotFound
-	}
-	if err != nil {
-		return row, fmt.Errorf("find redemption: %w", err)
-	}
-	return row, nil
+	return database.Take[deskRow](queryTickets(db).Select(deskColumns, caller.ID).Where("code = ?", code), errRedemptionNotFound)
 }

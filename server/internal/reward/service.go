@@ -13,6 +13,7 @@ import (
 	"perambo.app/server/internal/apperror"
 	"perambo.app/server/internal/campaign"
 	"perambo.app/server/internal/clock"
+	"perambo.app/server/internal/database"
 	"perambo.app/server/internal/demo"
 	"perambo.app/server/internal/ledger"
 	"perambo.app/server/internal/media"
@@ -177,13 +178,5 @@ func (s *Service) buildEdited(tx *gorm.DB, caller model.User, parent model.Campa
 }
 
 func findReward(db *gorm.DB, id uuid.UUID) (model.Reward, error) {
-	var found model.Reward
-	err := db.Take(&found, "id = ?", id).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return found, errRewardNotFound
-	}
-	if err != nil {
-		return found, fmt.Errorf("find reward: %w", err)
-	}
-	return found, nil
+	return database.Take[model.Reward](db.Where("id = ?", id), errRewardNotFound)
 }

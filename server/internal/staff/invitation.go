@@ -3,7 +3,6 @@ package staff
 import (
 	"context"
 	"crypto/rand"
-	"errors"
 	"fmt"
 	"time"
 
@@ -13,6 +12,7 @@ import (
 
 	"perambo.app/server/internal/apperror"
 	"perambo.app/server/internal/campaign"
+	"perambo.app/server/internal/database"
 	"perambo.app/server/internal/ledger"
 	"perambo.app/server/internal/model"
 	"perambo.app/server/internal/realtime"
@@ -62,22 +62,19 @@ func (s *Service) CreateInvitation(ctx context.Context, caller model.User, campa
 // succeeds until they are revoked.
 func (s *Service) AcceptInvitation(ctx context.Context, caller model.User, token string) (model.Campaign, error) {
 	var parent model.Campaign
-	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
 		tokenHash := s.tokenKey.Hash(token)
 		// Every change of a team holds the lock of its campaign.
-		err := tx.Clauses(ledger.RowLock).Take(&parent, "id = (SELECT campaign_id FROM staff_invitations WHERE token_hash = ?)", tokenHash).Error
-		if err != nil {
+		lockQuery := tx.Clauses(ledger.RowLock).Where("id = (SELECT campaign_id FROM staff_invitations WHERE token_hash = ?)", tokenHash)
+		if parent, err = database.Take[model.Campaign](lockQuery, errInvitationNotFound); err != nil {
 			return err
 		}
-		var invitation model.StaffInvitation
-		if err := tx.Take(&invitation, "token_hash = ?", tokenHash).Error; err != nil {
+		invitation, err := database.Take[model.StaffInvitation](tx.Where("token_hash = ?", tokenHash), errInvitationNotFound)
+		if err != nil {
 			return err
 		}
 		return s.admitMember(tx, caller, parent, invitation)
 	})
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return model.Campaign{}, errInvitationNotFound
-	}
 	if err != nil {
 		return model.Campaign{}, fmt.Errorf("accept staff invitation: %w", err)
 	}
@@ -108,8 +105,8 @@ func (s *Service) admitMember(tx *gorm.DB, caller model.User, parent model.Campa
 // RevokeInvitation voids an invitation. Whoever has accepted it stays on the staff.
 func (s *Service) RevokeInvitation(ctx context.Context, caller model.User, id uuid.UUID) error {
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		var invitation model.StaffInvitation
-		if err := tx.Take(&invitation, "id = ?", id).Error; err != nil {
+		invitation, err := database.Take[model.StaffInvitation](tx.Where("id = ?", id), errInvitationNotFound)
+		if err != nil {
 			return err
 		}
 		if _, err := campaign.LockManaged(tx, caller, invitation.CampaignID); err != nil {
@@ -117,9 +114,6 @@ func (s *Service) RevokeInvitation(ctx context.Context, caller model.User, id uu
 		}
 		return tx.Delete(&invitation).Error
 	})
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return errInvitationNotFound
-	}
 	if err != nil {
 		return fmt.Errorf("revoke staff invitation: %w", err)
 	}
