@@ -59,6 +59,7 @@ func TestRepeatedFulfilmentSaysWhoAndWhen(t *testing.T) {
 	assert.Equal(t, &expectedTime, actual.FulfilledAt)
 	assert.Equal(t, &api.DeskDetails{
 		PlayerName:      f.player.User.DisplayName,
+		FulfilledByID:   &f.campaign.Organizer.User.ID,
 		FulfilledByName: &f.campaign.Organizer.User.DisplayName,
 		UndoableUntil:   new(expectedTime.Add(2 * time.Minute)),
 	}, actual.Desk)
