@@ -39,14 +39,17 @@ func (o *Overview) loadQuestions(tx *gorm.DB) error {
 	const questionsQuery = `
 		SELECT quiz_questions.*, title AS drop_title FROM quiz_questions JOIN drops ON drops.id = drop_id
 		WHERE campaign_id = ? AND assigned_user_id IS NULL ORDER BY title, drop_id, position`
+	// Many players give the same set of answers, so the sets are counted before they are unpacked.
 	const totalsQuery = `
-		SELECT answer ->> 'questionId' AS question_id, answer ->> 'optionId' AS option_id, (answer -> 'value')::int AS value, count
+		SELECT answer ->> 'questionId' AS question_id, answer ->> 'optionId' AS option_id,
+			(answer -> 'value')::int AS value, sum(count) AS count
 		FROM (
 			SELECT jsonb_array_elements(answers) AS answer, count(*)
 			FROM completions JOIN drops ON drops.id = drop_id
-			WHERE campaign_id = ? AND kind = 'quiz' AND assigned_user_id IS NULL AND jsonb_typeof(answers) = 'array'
-			GROUP BY 1
-		) AS totals`
+			WHERE campaign_id = ? AND kind = 'quiz' AND assigned_user_id IS NULL AND answers IS NOT NULL
+			GROUP BY answers
+		) AS totals
+		GROUP BY answer`
 	if err := tx.Raw(questionsQuery, o.Campaign.ID).Scan(&o.Questions).Error; err != nil || len(o.Questions) == 0 {
 		return err
 	}
