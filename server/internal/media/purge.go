@@ -3,6 +3,7 @@ package media
 import (
 	"context"
 	"fmt"
+	"slices"
 	"time"
 
 	"gorm.io/gorm"
@@ -18,7 +19,7 @@ const (
 const (
 	selectOwnerlessPhotos = `
 		SELECT key FROM media WHERE owner_id IS NULL AND purpose = 'moment'
-		LIMIT @limit FOR UPDATE SKIP LOCKED`
+		ORDER BY key LIMIT @limit FOR UPDATE SKIP LOCKED`
 
 	selectUnusedUploads = `
 		SELECT key FROM media
@@ -32,7 +33,7 @@ const (
 			SELECT FROM (
 				SELECT jsonb_path_query(options, '$[*].imageKey') #>> '{}' AS image_key FROM quiz_questions
 			) AS options WHERE image_key = key)
-		LIMIT @limit FOR UPDATE OF media SKIP LOCKED`
+		ORDER BY key LIMIT @limit FOR UPDATE OF media SKIP LOCKED`
 )
 
 // PurgeOwnerlessPhotos deletes the moment photos of deleted accounts.
@@ -48,27 +49,38 @@ func (s *Service) PurgeUnused(ctx context.Context) error {
 	})
 }
 
-// purge deletes the objects and then the rows that query selects, a batch per transaction. A bucket
-// failure keeps the rows, so the next run retries them.
+// purge deletes what query selects, a batch per transaction. A bucket failure keeps the rows, so
+// the next run retries them.
 func (s *Service) purge(ctx context.Context, query string, arguments map[string]any) error {
 	for {
-		var keys []string
+		var selectedCount int
 		err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-			if err := tx.Raw(query, arguments).Scan(&keys).Error; err != nil {
+			// The first run locks the rows. Only the second is sure to see a reference that was
+			// committed while the first was running.
+			var lockedKeys, confirmedKeys []string
+			if err := tx.Raw(query, arguments).Scan(&lockedKeys).Error; err != nil || len(lockedKeys) == 0 {
 				return err
 			}
-			for _, key := range keys {
-				if err := s.bucket.delete(ctx, key); err != nil {
-					return err
-				}
+			if err := tx.Raw(query, arguments).Scan(&confirmedKeys).Error; err != nil {
+				return err
 			}
-			return tx.Exec("DELETE FROM media WHERE key IN ?", keys).Error
+			selectedCount = len(lockedKeys)
+			return s.deleteKeys(ctx, tx, slices.DeleteFunc(confirmedKeys, func(key string) bool { return !slices.Contains(lockedKeys, key) }))
 		})
 		if err != nil {
 			return fmt.Errorf("purge media: %w", err)
 		}
-		if len(keys) < purgeBatchSize {
+		if selectedCount < purgeBatchSize {
 			return nil
 		}
 	}
+}
+
+func (s *Service) deleteKeys(ctx context.Context, tx *gorm.DB, keys []string) error {
+	for _, key := range keys {
+		if err := s.bucket.delete(ctx, key); err != nil {
+			return err
+		}
+	}
+	return tx.Exec("DELETE FROM media WHERE key IN ?", keys).Error
 }

@@ -28,6 +28,8 @@ type s3Server struct {
 	backend   *s3mem.Backend
 	isDown    atomic.Bool
 	isHanging atomic.Bool
+	// beforeWrite runs when the service receives an object.
+	beforeWrite atomic.Pointer[func()]
 }
 
 // startS3Server sets environment variables for the AWS client, so its tests cannot be parallel.
@@ -44,6 +46,9 @@ func startS3Server(t *testing.T) *s3Server {
 	require.NoError(t, server.backend.CreateBucket("media"))
 	handler := gofakes3.New(server.backend).Server()
 	service := httptest.NewServer(http.HandlerFunc(func(response http.ResponseWriter, request *http.Request) {
+		if hook := server.beforeWrite.Load(); hook != nil && request.Method == http.MethodPut {
+			(*hook)()
+		}
 		switch {
 		case server.isHanging.Load():
 			<-t.Context().Done()
@@ -94,6 +99,19 @@ func TestS3PurgeRetriesAfterAnOutage(t *testing.T) {
 	server.isDown.Store(false)
 
 	require.NoError(t, server.RunJob("purge-unused-media"))
+
+	assert.Zero(t, server.countObjects(t))
+}
+
+func TestS3KeepsNoPhotoOfAnAccountDeletedDuringItsUpload(t *testing.T) {
+	server := startS3Server(t)
+	player := server.NewUser(model.RolePlayer)
+	server.beforeWrite.Store(new(func() {
+		assert.Equal(t, http.StatusNoContent, player.Delete("/me").Status)
+		assert.NoError(t, server.RunJob("purge-ownerless-photos"))
+	}))
+
+	postMedia(player, model.PurposeMoment, server.EncodePixel()).RequireStatus(http.StatusUnauthorized)
 
 	assert.Zero(t, server.countObjects(t))
 }

@@ -62,7 +62,7 @@ func (s *Service) Store(ctx context.Context, caller model.User, purpose model.Me
 	if err := s.bucket.write(ctx, record.Key, record.ContentType, normalized.newReader()); err != nil {
 		return Upload{}, errors.Join(err, s.disown(ctx, record))
 	}
-	return Upload{Media: record, ImageSize: normalized.imageSize}, nil
+	return Upload{Media: record, ImageSize: normalized.imageSize}, s.deleteIfOwnerless(ctx, record.Key)
 }
 
 // StoreBundled stores a file that ships with the server and returns its key. The key derives from
@@ -130,6 +130,17 @@ func (s *Service) insertWithinQuota(ctx context.Context, caller model.User, reco
 		}
 		return nil
 	})
+}
+
+// deleteIfOwnerless covers an account deleted during a write, whose purge may have run before the
+// object existed.
+func (s *Service) deleteIfOwnerless(ctx context.Context, key string) error {
+	var hasOwner bool
+	err := s.db.WithContext(ctx).Raw("SELECT EXISTS (SELECT FROM media WHERE key = ? AND owner_id IS NOT NULL)", key).Scan(&hasOwner).Error
+	if err != nil || hasOwner {
+		return err
+	}
+	return errors.Join(apperror.Unauthenticated("unauthenticated", "the account was deleted during the upload"), s.bucket.delete(ctx, key))
 }
 
 // disown returns the quota of a failed write and leaves any partial object to the next purge.

@@ -33,7 +33,8 @@ func TestParsePositionReadsPastedText(t *testing.T) {
 
 		require.Equal(t, testCase.Expected != nil, isPosition, testCase.Query)
 		if isPosition {
-			assert.InDeltaSlice(t, testCase.Expected[:], []float64{actual.Lat, actual.Lng}, 0.00001, testCase.Query)
+			assert.InDelta(t, testCase.Expected[0], actual.Lat, 0.00001, testCase.Query)
+			assert.InDelta(t, testCase.Expected[1], actual.Lng, 0.00001, testCase.Query)
 		}
 	}
 }

@@ -3,6 +3,7 @@ package place_test
 import (
 	"archive/zip"
 	"bytes"
+	"net/http"
 	"os"
 	"path/filepath"
 	"testing"
@@ -10,7 +11,8 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"perambo.app/server/internal/apperror"
+	"perambo.app/server/api"
+	"perambo.app/server/internal/apitest"
 	"perambo.app/server/internal/clock"
 	"perambo.app/server/internal/database/databasetest"
 	"perambo.app/server/internal/geo"
@@ -91,9 +93,18 @@ func TestBundledPlaces(t *testing.T) {
 
 func TestSearchRejectsAShortLink(t *testing.T) {
 	t.Parallel()
-	_, err := newService(t).Search(t.Context(), organizer, "https://maps.app.goo.gl/AbCdEf123")
+	client := apitest.NewServer(t).NewUser(model.RoleOrganizer)
 
-	assert.Equal(t, "short_link_unsupported", apperror.GetCode(err))
+	client.Get("/places?q=https://maps.app.goo.gl/AbCdEf123").RequireProblem(http.StatusUnprocessableEntity, api.ErrorCodeShortLinkUnsupported)
+}
+
+func TestSearchReturnsAPastedPositionFarFromAnyPlace(t *testing.T) {
+	t.Parallel()
+	client := apitest.NewServer(t).NewUser(model.RoleOrganizer)
+
+	actual := apitest.Decode[api.PlaceList](client.Get("/places?q=30.5,-40.25"), http.StatusOK).Items
+
+	assert.Equal(t, []api.Place{{Name: "30.50000, -40.25000", Lat: 30.5, Lng: -40.25}}, actual)
 }
 
 func TestImportFileReadsAZippedDump(t *testing.T) {

@@ -48,7 +48,8 @@ var stringsByLocale = map[model.Locale]reportStrings{
 		RewardFormat: "Estoque: %d · Entregues: %d",
 		CSVHeader:    []string{"Seção", "Item", "Detalhe", "Valor"},
 		Kinds: map[model.DropKind]string{
-			model.DropCollectible: "Colecionável", model.DropQuiz: "Quiz", model.DropShowcase: "Vitrine", model.DropMoment: "Momento",
+			model.DropCollectible: "Colecionável", model.DropQuiz: "Quiz", model.DropShowcase: "Vitrine",
+			model.DropMoment: "Momento", //nolint:misspell // Portuguese.
 		},
 	},
 }

@@ -23,7 +23,7 @@ var (
 		"coleccionavel": model.DropCollectible, "coletavel": model.DropCollectible,
 		"quiz": model.DropQuiz, "questionario": model.DropQuiz,
 		"showcase": model.DropShowcase, "vitrine": model.DropShowcase, "vitrine 3d": model.DropShowcase, "exposicao": model.DropShowcase,
-		"moment": model.DropMoment, "momento": model.DropMoment,
+		"moment": model.DropMoment, "momento": model.DropMoment, //nolint:misspell // Portuguese.
 	}
 	// wholeNumberPattern admits a zero fraction and a unit, as in "40,0 m".
 	wholeNumberPattern = regexp.MustCompile(`(?i)^([-+]?\d{1,9})(?:[.,]0+)?(?:m|met(?:er|re|ro)s?|coins?|moedas?)?$`)
