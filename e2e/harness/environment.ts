@@ -34,3 +34,7 @@ export function getDatabaseUrl(databaseName: string) {
   url.pathname = databaseName;
   return url.href;
 }
+
+export const SERVER_DATABASE_URL = IS_DEV_TARGET
+  ? (env.DATABASE_URL ?? getDatabaseUrl('perambo_dev'))
+  : getDatabaseUrl(DATABASE_NAME);
