@@ -1,0 +1,32 @@
+import { screen } from '@testing-library/react-native';
+import { pressButton } from '../../../testing/pressButton';
+import { renderWithProviders } from '../../../testing/renderWithProviders';
+import { HourlyCard } from './HourlyCard';
+
+const COUNTS = [
+  { hour: '2020-06-13T15:00:00Z', count: 4 },
+  { hour: '2020-06-14T21:00:00Z', count: 1200 },
+];
+
+const renderCard = () =>
+  renderWithProviders(
+    <HourlyCard counts={COUNTS} timeZone="America/Sao_Paulo" />,
+  );
+
+test('the chart describes the latest day in the campaign’s time zone', async () => {
+  await renderCard();
+
+  expect(screen.getByRole('img')).toHaveAccessibleName(
+    /June 14, 2020\. 6:00\sPM: 1,200$/,
+  );
+});
+
+test('the previous day replaces the chart', async () => {
+  await renderCard();
+
+  await pressButton('Previous day');
+
+  expect(screen.getByRole('img')).toHaveAccessibleName(
+    /June 13, 2020\. 12:00\sPM: 4$/,
+  );
+});
