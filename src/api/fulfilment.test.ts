@@ -70,7 +70,7 @@ test('a repeat of an answered attempt is refused', async () => {
   expect(await sendAttempt(buildDuplicate(redemption))).toMatchObject(REFUSAL);
 });
 
-test('a lost response is made good only once', async () => {
+test('only the first retry after a lost response succeeds', async () => {
   const { sendAttempt } = await renderFulfilment();
   await sendAttempt(failConnection);
   const duplicate = buildDuplicate(buildFulfilledRedemption());

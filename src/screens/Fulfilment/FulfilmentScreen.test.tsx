@@ -51,7 +51,7 @@ test.each([
   ['Already used', buildDuplicate({}), 'error'],
   ['Code expired', buildProblem(422, 'redemption_expired'), 'error'],
   ['Unknown code', buildProblem(404, 'not_found'), 'error'],
-  ['Too many wrong codes', buildProblem(429, 'rate_limited'), 'error'],
+  ['Too many attempts', buildProblem(429, 'rate_limited'), 'error'],
   ['Couldn’t check', buildProblem(500, 'internal_error'), 'error'],
   ['No connection', failConnection, 'error'],
 ])('shows "%s" with its haptic feedback', async (title, response, expected) => {
@@ -93,13 +93,14 @@ test('the same code from the next fan is checked again', async () => {
   expect(api.getRequests(FULFIL)).toHaveLength(2);
 });
 
-test('a QR code of another kind does not replace a result', async () => {
+test('a QR code of another kind is refused without replacing the result', async () => {
   const { scanText, device } = await renderDesk();
   await scanText(CODE, 'Handed over');
 
-  await scanText('https://perambo.test/c/derby', 'Handed over');
+  await scanText('https://perambo.test/c/derby', /isn’t a prize code/);
 
-  expect(device.getState().hapticFeedbacks).toEqual(['success']);
+  expect(screen.getByText('Handed over')).toBeOnTheScreen();
+  expect(device.getState().hapticFeedbacks).toEqual(['success', 'error']);
 });
 
 test('undo shows the time that remains', async () => {

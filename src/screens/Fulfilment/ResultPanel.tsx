@@ -15,7 +15,7 @@ interface ResultPanelProps {
 /** Notices come first, so that a small screen never hides them. */
 export function ResultPanel({ result, campaignId }: ResultPanelProps) {
   const { t } = useTranslation('matchday');
-  const { status, redemption, isRescanned } = result;
+  const { status, redemption, laterScan } = result;
   const isHandedOver = status === 'handedOver';
 
   return (
@@ -34,7 +34,9 @@ export function ResultPanel({ result, campaignId }: ResultPanelProps) {
           message={t('desk.otherCampaign', { name: redemption.campaignName })}
         />
       )}
-      {isRescanned && <Banner icon="repeat" message={t('desk.rescanned')} />}
+      {laterScan && (
+        <Banner tone="danger" message={t(`desk.laterScan.${laterScan}`)} />
+      )}
       <ResultCard result={result} />
       {redemption && !isHandedOver && (
         <Card>

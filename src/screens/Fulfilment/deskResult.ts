@@ -20,8 +20,8 @@ export interface DeskResult {
   /** Absent when the scanned text is not a code. */
   code?: string;
   redemption?: Redemption;
-  /** The camera has read the code again since it was handed over. */
-  isRescanned?: boolean;
+  /** What the camera has read since, without replacing this result. */
+  laterScan?: 'sameCode' | 'notACode';
 }
 
 function getFailureStatus(error: unknown): DeskStatus {

@@ -42,14 +42,15 @@ export function useDesk() {
   function handleScan(text: string) {
     const code = parseCode(text);
     if (!code) {
+      haptics.triggerFeedback('error');
       // A poster in the background must not replace a result that is being read.
-      if (!result) {
-        showResult({ status: 'unknown' });
-      }
+      setResult(
+        result ? { ...result, laterScan: 'notACode' } : { status: 'unknown' },
+      );
     } else if (code !== result?.code || isUndecided(result)) {
       void checkCode(code);
     } else if (result.status === 'handedOver') {
-      setResult({ ...result, isRescanned: true });
+      setResult({ ...result, laterScan: 'sameCode' });
     }
   }
 

@@ -10,7 +10,10 @@ export const desk = {
   next: 'Next fan',
   undoCountdown: 'Undo handover · {{time}}',
   deletedAccount: 'a deleted account',
-  rescanned: 'Same code scanned again. Give the prize only once.',
+  laterScan: {
+    sameCode: 'Same code scanned again. Give the prize only once.',
+    notACode: 'That QR code isn’t a prize code. Below is the previous result.',
+  },
   otherCampaign: 'This prize is from another campaign: {{name}}',
   flagged: {
     title: 'Flagged player',
@@ -34,7 +37,7 @@ export const desk = {
     message: 'It’s mistyped, or it isn’t a prize from your campaign.',
   },
   rateLimited: {
-    title: 'Too many wrong codes',
+    title: 'Too many attempts',
     message: 'Wait up to five minutes, then retry.',
   },
   noConnection: {

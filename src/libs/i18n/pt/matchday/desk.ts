@@ -10,7 +10,11 @@ export const desk = {
   next: 'Próximo fã',
   undoCountdown: 'Desfazer entrega · {{time}}',
   deletedAccount: 'uma conta excluída',
-  rescanned: 'O mesmo código foi lido de novo. Entregue o prêmio só uma vez.',
+  laterScan: {
+    sameCode: 'O mesmo código foi lido de novo. Entregue o prêmio só uma vez.',
+    notACode:
+      'Esse QR code não é de um prêmio. Abaixo está o resultado anterior.',
+  },
   otherCampaign: 'Este prêmio é de outra campanha: {{name}}',
   flagged: {
     title: 'Jogador sinalizado',
@@ -34,7 +38,7 @@ export const desk = {
     message: 'Foi digitado errado ou não é um prêmio da sua campanha.',
   },
   rateLimited: {
-    title: 'Muitos códigos errados',
+    title: 'Muitas tentativas',
     message: 'Espere até cinco minutos e tente de novo.',
   },
   noConnection: {
