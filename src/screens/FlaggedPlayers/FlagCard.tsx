@@ -63,8 +63,8 @@ export function FlagCard({ campaignId, flag }: FlagCardProps) {
           <Text variant="footnote" color="textSecondary">
             {facts.join(' · ')}
           </Text>
+          {flag.isBlocked && <Badge tone="danger" label={t('flags.blocked')} />}
         </View>
-        {flag.isBlocked && <Badge tone="danger" label={t('flags.blocked')} />}
       </View>
       <Banner
         tone="accent"

@@ -73,11 +73,6 @@ export function ResultCard({ result }: { result: DeskResult }) {
               {title}
             </Text>
           </View>
-          <RemoteImage
-            uri={prize.imageUrl}
-            seed={prize.title}
-            style={styles.image}
-          />
           <Text
             {...textProps}
             variant={
@@ -86,6 +81,11 @@ export function ResultCard({ result }: { result: DeskResult }) {
           >
             {message}
           </Text>
+          <RemoteImage
+            uri={prize.imageUrl}
+            seed={prize.title}
+            style={styles.image}
+          />
         </>
       ) : (
         <>

@@ -70,7 +70,9 @@ export function SponsorReportScreen({
 
   return (
     <Screen
-      header={<Header title={t('report.title')} onBack={navigation.goBack} />}
+      header={
+        <Header title={t('report.headerTitle')} onBack={navigation.goBack} />
+      }
       footer={footer}
       onRefresh={query.refetch}
     >

@@ -9,6 +9,7 @@ export const poster = {
 
 export const report = {
   title: 'Sponsor report',
+  headerTitle: 'Sponsor report',
   contents:
     'Every figure of the overview, with no personal data. The PDF has charts; the CSV opens in a spreadsheet.',
   format: 'Format',

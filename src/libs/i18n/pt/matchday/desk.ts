@@ -1,7 +1,7 @@
 export const desk = {
   title: 'Balcão de prêmios',
   hint: 'Aponte para o código do prêmio',
-  nextHint: 'Pronto para o próximo código',
+  nextHint: 'Leia o próximo código',
   checking: 'Verificando o código…',
   typeCode: 'Digitar código',
   codeLabel: 'Código do prêmio',
@@ -18,7 +18,7 @@ export const desk = {
   otherCampaign: 'Este prêmio é de outra campanha: {{name}}',
   flagged: {
     title: 'Jogador sinalizado',
-    message: 'O jogo dele pareceu incomum. Na dúvida, fale com o organizador.',
+    message: 'A atividade pareceu incomum. Na dúvida, fale com o organizador.',
   },
   handedOver: { title: 'Entregue' },
   undone: {

@@ -9,8 +9,9 @@ export const poster = {
 
 export const report = {
   title: 'Relatório do patrocinador',
+  headerTitle: 'Relatório',
   contents:
-    'Todos os números da visão geral, sem dados pessoais. O PDF tem gráficos; o CSV abre em uma planilha.',
+    'Todos os números do resumo, sem dados pessoais. O PDF tem gráficos; o CSV abre em uma planilha.',
   format: 'Formato',
   share: 'Compartilhar relatório',
   coins: {

@@ -22,7 +22,7 @@ export const flags = {
   referral_burst: {
     title: 'Convidados que não jogam',
     evidence:
-      '{{inviteeCount, number}} pessoas entraram com o convite dele em uma hora, e nenhuma encontrou um drop.',
+      '{{inviteeCount, number}} pessoas entraram com o convite deste jogador em uma hora, e nenhuma encontrou um drop.',
   },
   dismiss: 'Descartar',
   dismissed: 'Sinalização descartada',
