@@ -9,9 +9,8 @@ import {
   getButton,
   getTextbox,
   inviteStaff,
+  launchMyRedemptions,
   matchDayTest as test,
-  openPrizes,
-  selectTab,
 } from './harness';
 
 test('the open ticket is stamped live, and is pending again after an undo', async ({
@@ -23,9 +22,7 @@ test('the open ticket is stamped live, and is pending again after an undo', asyn
   const campaign = await createCampaign();
   const { user, code } = await createWinner(campaign);
   const player = await createPhone();
-  await player.launchApp({ user });
-  await openPrizes(player.page);
-  await selectTab(player.page, 'My redemptions');
+  await launchMyRedemptions(player, user);
   await player.page.getByRole('button', { name: 'Replica trophy' }).click();
   const instruction = player.page.getByText('Show this code at the prize desk');
   await expect(instruction).toBeVisible();

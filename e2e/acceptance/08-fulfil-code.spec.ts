@@ -2,9 +2,8 @@ import {
   createCampaign,
   createWinner,
   expect,
+  launchMyRedemptions,
   matchDayTest as test,
-  openPrizes,
-  selectTab,
 } from '../harness';
 
 test('check 8: the organizer scans a pending code, and the player’s My Redemptions shows it as fulfilled', async ({
@@ -16,9 +15,7 @@ test('check 8: the organizer scans a pending code, and the player’s My Redempt
   const campaign = await createCampaign();
   const { user, code } = await createWinner(campaign);
   const player = await createPhone();
-  await player.launchApp({ user });
-  await openPrizes(player.page);
-  await selectTab(player.page, 'My redemptions');
+  await launchMyRedemptions(player, user);
   await expect(player.page.getByText('Pending', { exact: true })).toBeVisible();
   await openDesk(campaign);
 

@@ -3,7 +3,10 @@ import { offsetPosition } from '../../dev/offsetPosition';
 import { createUser, readData, type Schemas, type TestUser } from './api';
 import { CAMPAIGN_CENTER, type TestCampaign } from './campaigns';
 import { queryDatabase } from './database';
+import { selectTab } from './organizerTest';
+import type { Phone } from './Phone';
 import { claimReward, createMember } from './players';
+import { openPrizes } from './prizes';
 
 const GRID_COLUMN_COUNT = 20;
 const GRID_SPACING_M = 100;
@@ -16,6 +19,12 @@ export async function createWinner(
   const user = await createMember(campaign, { coins: reward.cost });
   const { redemption } = await claimReward(user, reward);
   return { user, redemption, code: redemption.code };
+}
+
+export async function launchMyRedemptions(phone: Phone, user: TestUser) {
+  await phone.launchApp({ user });
+  await openPrizes(phone.page);
+  await selectTab(phone.page, 'My redemptions');
 }
 
 export function inviteStaff({ id, organizer }: TestCampaign) {

@@ -69,7 +69,7 @@ export function DropImportScreen({
       )}
       <Button
         label={t('dropImport.pick')}
-        icon="folder-open-outline"
+        icon="document-attach-outline"
         onPress={pickFile}
       />
     </>
