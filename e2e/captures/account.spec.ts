@@ -45,3 +45,24 @@ test(
     await captureScreen('account-admin');
   },
 );
+
+test('signing out with a queued drop', async ({
+  page,
+  phone,
+  hunt,
+  i18n,
+  captureScreen,
+}) => {
+  const { drop } = await hunt.start();
+  await hunt.getPin(drop.title).waitFor();
+  await phone.updateDevice({ isOnline: false });
+  await hunt.collect(drop);
+  await hunt.returnToMap();
+  await phone.restartApp();
+
+  await page.getByRole('tab', { name: i18n.t('account:tabs.Account') }).click();
+  await page
+    .getByRole('button', { name: i18n.t('account:signOut.action') })
+    .click();
+  await captureScreen('account-sign-out-queued');
+});
