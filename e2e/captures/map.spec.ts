@@ -3,6 +3,7 @@ import {
   completeDrop,
   createMember,
   endCampaign,
+  expect,
   getTimeInDays,
   offsetPosition,
   test,
@@ -54,6 +55,7 @@ test(
     await hunt.getPin(drop.title).click();
     await captureScreen('map-out-of-range');
     await phone.moveTo(offsetPosition(drop, { northM: -20, eastM: 12 }));
+    await expect(hunt.getPlayButton()).toBeEnabled();
     await captureScreen('map-in-range');
     await hunt.getButton(i18n.t('close')).click();
     await captureScreen('map-in-range-card');
@@ -138,11 +140,9 @@ test('Map with all found, and ended', async ({
 test(
   'Safety notice',
   { tag: '@main' },
-  async ({ phone, hunt, i18n, captureScreen }) => {
+  async ({ hunt, i18n, captureScreen }) => {
     const { campaign, user } = await createStartedHunt();
-    await phone.launchApp({ user, hasSeenNotices: false });
-    await hunt.getButton(i18n.t('welcome:permissions.skip')).click();
-    await hunt.openMap(campaign);
+    await hunt.launch(campaign, { user, hasSeenNotices: false });
     await hunt.getButton(i18n.t('map:safety.accept')).waitFor();
     await captureScreen('map-safety-notice');
   },

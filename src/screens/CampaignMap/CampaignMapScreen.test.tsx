@@ -82,6 +82,17 @@ it('accepts a simulated location in the demo', async () => {
   expect(getButton('Play')).toBeEnabled();
 });
 
+it('shows "Improving location…" while a jump into range awaits confirmation', async () => {
+  const { device } = await renderHunt({
+    device: { position: getPosition(300) },
+  });
+  await openDropSheet();
+
+  act(() => device.update({ position: getPosition(10) }));
+
+  expect(screen.getByText('Improving location…')).toBeOnTheScreen();
+});
+
 it('disables Play when no fix has arrived for 30 seconds', async () => {
   await renderHunt();
   await openDropSheet();

@@ -100,7 +100,7 @@ export function DropSheet({
           <View
             style={[styles.handle, { backgroundColor: colors.inputBorder }]}
           />
-          <View style={styles.header}>
+          <View style={styles.row}>
             <DropKindTile kind={drop.kind} />
             <View style={styles.labels}>
               <Text variant="footnote" color="textSecondary">
@@ -110,7 +110,6 @@ export function DropSheet({
                 {drop.title}
               </Text>
             </View>
-            {!isFinished && <CoinAmount amount={drop.coins} signed />}
             <IconButton
               icon="close"
               label={t('common:close')}
@@ -120,9 +119,16 @@ export function DropSheet({
             />
           </View>
           {!isFinished && (
-            <Text variant="subhead" color="textSecondary">
-              {t(`kindHint.${drop.kind}`)}
-            </Text>
+            <View style={styles.row}>
+              <Text
+                variant="subhead"
+                color="textSecondary"
+                style={styles.labels}
+              >
+                {t(`kindHint.${drop.kind}`)}
+              </Text>
+              <CoinAmount amount={drop.coins} signed />
+            </View>
           )}
           <DropStatusLine hunt={hunt} drop={drop} />
           <DropAction hunt={hunt} drop={drop} onClose={onClose} />
@@ -147,7 +153,7 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.xs,
     borderRadius: radii.full,
   },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   labels: { flex: 1 },
   close: { marginLeft: -spacing.sm, marginRight: -spacing.md },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Drop } from '../../api/types';
 import { Icon, Text, useAnnouncement, type IconName } from '../../components';
 import { useFormat } from '../../libs/format';
+import { isFixInRange } from '../../libs/geo/range';
 import { spacing } from '../../libs/theme';
 import type { DropStatus } from './dropStatus';
 import { obstacleIcons } from './HuntNotice';
@@ -19,12 +20,23 @@ const statusIcons: Record<DropStatus, IconName> = {
   inRange: 'checkmark-circle',
 };
 
+/** While a fix in range awaits confirmation, asking the player to get closer would be wrong. */
+function getDisplayedStatus(
+  { getStatus, location: { fix } }: Hunt,
+  drop: Drop,
+): DropStatus {
+  const status = getStatus(drop);
+  return status === 'outOfRange' && fix && isFixInRange(fix, drop)
+    ? 'improving'
+    : status;
+}
+
 /** Says whether the drop can be played, and otherwise what it takes. */
 export function DropStatusLine({ hunt, drop }: { hunt: Hunt; drop: Drop }) {
   const { t } = useTranslation('map');
   const { formatDistance } = useFormat();
   const course = useCourse(hunt.location.fix, drop);
-  const status = hunt.getStatus(drop);
+  const status = getDisplayedStatus(hunt, drop);
   const statusText = t(`status.${status}`, {
     radius: formatDistance(drop.radiusM),
   });

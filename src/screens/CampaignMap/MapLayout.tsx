@@ -52,7 +52,8 @@ export function MapLayout({
       mapRef.current?.centerOn(selectedDrop);
     }
   });
-  useEffect(() => centerOnSelection(), [selectedDrop?.id]);
+  // The sheet's height is measured after the selection, and changes the map's padding.
+  useEffect(() => centerOnSelection(), [selectedDrop?.id, sheetHeight]);
 
   return (
     <>
@@ -62,7 +63,7 @@ export function MapLayout({
         selectedDrop={selectedDrop}
         padding={{
           top: insets.top + sizes.header,
-          bottom: bottomInset + cardHeight + spacing.md,
+          bottom: bottomInset + (selectedDrop ? 0 : cardHeight) + spacing.md,
           left: spacing.md,
           right: spacing.md,
         }}

@@ -140,7 +140,7 @@ export const map = {
   },
   unavailable: {
     title: 'Você não está nesta caçada',
-    message: 'Escaneie o QR code da campanha para participar.',
-    scan: 'Escanear QR',
+    message: 'Leia o QR code da campanha para participar.',
+    scan: 'Ler QR',
   },
 };

@@ -3,7 +3,7 @@ import { Touchable } from '../../../components';
 import type { ModelSource } from '../../../services/ar.service';
 import { useServices } from '../../../services/ServicesContext';
 import type { DropSession } from '../dropSession';
-import { NightBackdrop } from '../NightBackdrop';
+import { SkylineBackdrop } from '../SkylineBackdrop';
 import { ModelPicture } from './ModelPicture';
 import type { SceneState } from './useModelScene';
 
@@ -41,7 +41,7 @@ export function ModelScene({ session, model, scene }: ModelSceneProps) {
   }
   return (
     <View style={styles.fill}>
-      <NightBackdrop />
+      <SkylineBackdrop />
       {scene.mode === 'viewer' ? (
         <ModelViewer {...modelProps} isSpinning />
       ) : (

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner, Button, Card, Screen } from '../../../components';
 import { CameraPermissionGate } from '../../../components/CameraPermissionGate';
@@ -11,6 +11,9 @@ import { ModelScene } from './ModelScene';
 import { ShowcaseCountdown } from './ShowcaseCountdown';
 import { StageHint } from './StageHint';
 import { useModelScene, type SceneState } from './useModelScene';
+
+/** On a shorter screen, controls over the scene would cover the model. */
+const MIN_OVERLAY_HEIGHT = 720;
 
 interface ModelStageProps {
   session: DropSession;
@@ -29,11 +32,16 @@ function StageControls({
   const insets = useSafeAreaInsets();
   const isCollectible = session.drop.kind === 'collectible';
   const { errorMessage } = session;
+  const isOverlay = useWindowDimensions().height >= MIN_OVERLAY_HEIGHT;
 
   return (
     <Card
       floating
-      style={[styles.controls, { bottom: insets.bottom + spacing.md }]}
+      style={[
+        styles.controls,
+        isOverlay && styles.overlay,
+        { marginBottom: insets.bottom + spacing.md },
+      ]}
     >
       <StageHint
         kind={isCollectible ? 'collectible' : 'showcase'}
@@ -105,10 +113,10 @@ export function ModelStage({ session, model, isArSupported }: ModelStageProps) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   controls: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
     gap: spacing.md,
+    marginTop: -spacing.xl,
+    marginHorizontal: spacing.lg,
   },
+  overlay: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   leaveAr: { marginVertical: -spacing.sm },
 });

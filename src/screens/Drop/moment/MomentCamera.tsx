@@ -1,7 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {
   EmptyState,
   IconButton,
@@ -24,6 +29,8 @@ import type { DropContent } from '../dropSession';
 import { MomentOverlay, PICTURE_ASPECT_RATIO } from './MomentOverlay';
 
 const SHUTTER_SIZE = 76;
+/** The safe areas, the header, the hint and the controls. */
+const SURROUNDING_HEIGHT = 320;
 
 interface MomentCameraProps {
   drop: DropContent;
@@ -42,6 +49,8 @@ export function MomentCamera({
   const { showToast } = useToast();
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
+  const maxWidth =
+    (useWindowDimensions().height - SURROUNDING_HEIGHT) * PICTURE_ASPECT_RATIO;
   const cameraRef = useRef<CameraViewHandle>(null);
   const [facing, setFacing] = useState<'front' | 'back'>('back');
   const [status, setStatus] = useState<
@@ -77,7 +86,7 @@ export function MomentCamera({
   return (
     <>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <View style={styles.viewfinder}>
+        <View style={[styles.viewfinder, { maxWidth }]}>
           <views.CameraView
             ref={cameraRef}
             facing={facing}
@@ -128,6 +137,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
   },
   viewfinder: {
+    width: '100%',
+    alignSelf: 'center',
     aspectRatio: PICTURE_ASPECT_RATIO,
     borderRadius: radii.card,
     overflow: 'hidden',

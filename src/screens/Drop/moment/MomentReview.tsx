@@ -74,6 +74,31 @@ export function MomentReview({
           }}
         />
       )}
+      <Button
+        label={t('common:share')}
+        icon="share-social"
+        disabled={!isPictureLoaded || !referral}
+        loading={runningAction === 'share' || session.isSubmitting}
+        onPress={() => referral && sharePhoto(referral.url)}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={<DropHeader session={session} />}
+      footer={footer}
+      contentStyle={styles.content}
+    >
+      <View style={[styles.frame, { borderColor: colors.border }]}>
+        <MomentPhoto
+          ref={photoRef}
+          drop={session.drop}
+          picture={picture}
+          referral={referral}
+          onPictureLoad={() => setIsPictureLoaded(true)}
+        />
+      </View>
       <View style={styles.secondaryActions}>
         <Button
           label={t('moment.retake')}
@@ -101,37 +126,12 @@ export function MomentReview({
           />
         )}
       </View>
-      <Button
-        label={t('common:share')}
-        icon="share-social"
-        disabled={!isPictureLoaded || !referral}
-        loading={runningAction === 'share' || session.isSubmitting}
-        onPress={() => referral && sharePhoto(referral.url)}
-      />
-    </>
-  );
-
-  return (
-    <Screen
-      header={<DropHeader session={session} />}
-      footer={footer}
-      contentStyle={styles.content}
-    >
-      <View style={[styles.frame, { borderColor: colors.border }]}>
-        <MomentPhoto
-          ref={photoRef}
-          drop={session.drop}
-          picture={picture}
-          referral={referral}
-          onPictureLoad={() => setIsPictureLoaded(true)}
-        />
-      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center', paddingBottom: spacing.xs },
+  content: { justifyContent: 'center', gap: spacing.sm, paddingBottom: 0 },
   frame: { borderWidth: 1, borderRadius: radii.card, overflow: 'hidden' },
   secondaryActions: {
     flexDirection: 'row',

@@ -1,7 +1,6 @@
-import { StatusBar, StyleSheet, View } from 'react-native';
-import { ThemeProvider } from '../../../libs/theme';
+import { StyleSheet, View } from 'react-native';
 import type { DropOutcome, DropSession } from '../dropSession';
-import { NightBackdrop } from '../NightBackdrop';
+import { SkylineBackdrop } from '../SkylineBackdrop';
 import { NoRewardView } from './NoRewardView';
 import { RewardView } from './RewardView';
 
@@ -16,12 +15,11 @@ export function DropResult({ session, outcome }: DropResultProps) {
       {outcome.type === 'rejected' || outcome.type === 'alreadyCompleted' ? (
         <NoRewardView session={session} outcome={outcome} />
       ) : (
-        <ThemeProvider name="dark">
-          <StatusBar barStyle="light-content" />
-          <NightBackdrop />
+        <>
+          <SkylineBackdrop />
           {/* When a queued drop is confirmed, the animation runs again to count its coins. */}
           <RewardView key={outcome.type} session={session} outcome={outcome} />
-        </ThemeProvider>
+        </>
       )}
     </View>
   );

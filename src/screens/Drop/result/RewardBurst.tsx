@@ -61,7 +61,7 @@ function Glow() {
         <Path
           key={x}
           d={buildStarPath(x, y, radius)}
-          fill={fixedColors.coinStar}
+          fill={fixedColors.coinRim}
         />
       ))}
     </Svg>
@@ -145,7 +145,7 @@ const styles = StyleSheet.create({
     width: EMBLEM_SIZE,
     height: EMBLEM_SIZE,
     borderWidth: 4,
-    borderColor: fixedColors.coinStar,
+    borderColor: fixedColors.coinRim,
     borderRadius: radii.full,
   },
 });

@@ -2,27 +2,31 @@ import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { Skyline } from '../../components/artwork/Skyline';
-import { fixedColors } from '../../libs/theme';
+import { useTheme } from '../../libs/theme';
 
-/** A dimmed skyline that fades to charcoal, behind a model or a result. */
-export function NightBackdrop() {
+/** A faint skyline that fades into the background, behind a model or a result. */
+export function SkylineBackdrop() {
   const gradientId = useId();
+  const { colors } = useTheme();
 
   return (
-    <View aria-hidden style={styles.backdrop}>
+    <View
+      aria-hidden
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}
+    >
       <View style={styles.skyline}>
         <Skyline seed="night" />
       </View>
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0.3" stopColor={fixedColors.charcoal} />
+            <Stop offset="0.3" stopColor={colors.background} />
             <Stop
               offset="0.55"
-              stopColor={fixedColors.charcoal}
+              stopColor={colors.background}
               stopOpacity={0.72}
             />
-            <Stop offset="0.78" stopColor={fixedColors.charcoal} />
+            <Stop offset="0.78" stopColor={colors.background} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
@@ -32,10 +36,6 @@ export function NightBackdrop() {
 }
 
 const styles = StyleSheet.create({
-  backdrop: {
-    ...StyleSheet.absoluteFill,
-    backgroundColor: fixedColors.charcoal,
-  },
   skyline: {
     position: 'absolute',
     top: '30%',
