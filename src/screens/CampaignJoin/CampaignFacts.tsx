@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Campaign } from '../../api/types';
 import { Card, Coin, InfoRow } from '../../components';
 import { useFormat } from '../../libs/format';
+import { getCampaignArea } from '../../libs/geo/campaignArea';
 import { spacing, useTheme } from '../../libs/theme';
 import { useServices } from '../../services/ServicesContext';
 
@@ -10,10 +11,7 @@ function AreaPreview({ campaign }: { campaign: Campaign }) {
   const { t } = useTranslation('join');
   const { name, colors } = useTheme();
   const { MapView } = useServices().views;
-  const area = {
-    center: { lat: campaign.centerLat, lng: campaign.centerLng },
-    radiusM: campaign.radiusKm * 1000,
-  };
+  const area = getCampaignArea(campaign);
   return (
     <View style={styles.preview}>
       <MapView
@@ -33,7 +31,7 @@ export function CampaignFacts({ campaign }: { campaign: Campaign }) {
   const { formatDateRange, formatDistance } = useFormat();
   const { hasMapsKey } = useServices().config;
   const { isDemo, areaName, startsAt, endsAt, timeZone } = campaign;
-  const distance = formatDistance(campaign.radiusKm * 1000);
+  const distance = formatDistance(getCampaignArea(campaign).radiusM);
   const areaText = areaName
     ? t('namedArea', { name: areaName, distance })
     : t('area', { distance });

@@ -1,12 +1,26 @@
-import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Campaign, Drop } from '../../api/types';
 import { Card } from '../../components';
 import { getCampaignArea } from '../../libs/geo/campaignArea';
+import { computeDistanceM } from '../../libs/geo/distance';
 import { useTheme } from '../../libs/theme';
-import type { MapPin, MapViewHandle } from '../../services/map.service';
+import type { MapArea, MapPin } from '../../services/map.service';
 import { useServices } from '../../services/ServicesContext';
+
+const MARGIN_M = 60;
+
+/** Frames the drops, unless they spread over the whole of `campaignArea`. */
+function computeInitialArea(drops: Drop[], campaignArea: MapArea): MapArea {
+  const center = {
+    lat: drops.reduce((sum, { lat }) => sum + lat, 0) / drops.length,
+    lng: drops.reduce((sum, { lng }) => sum + lng, 0) / drops.length,
+  };
+  const distancesM = drops.map(drop => computeDistanceM(center, drop));
+  const radiusM = Math.max(...distancesM) + MARGIN_M;
+  return radiusM < campaignArea.radiusM ? { center, radiusM } : campaignArea;
+}
 
 interface DropsMapProps {
   campaign: Campaign;
@@ -35,10 +49,6 @@ export function DropsMap({ campaign, drops, onDropPress }: DropsMapProps) {
     [drops, t],
   );
 
-  const mapRef = useRef<MapViewHandle>(null);
-  const fitDrops = useEffectEvent(() => mapRef.current?.fitCoordinates(drops));
-  useEffect(() => fitDrops(), [drops.length]);
-
   function handlePinPress(pinId: string) {
     const drop = drops.find(({ id }) => id === pinId);
     if (drop) {
@@ -52,8 +62,7 @@ export function DropsMap({ campaign, drops, onDropPress }: DropsMapProps) {
   return (
     <Card padded={false} style={styles.map}>
       <views.MapView
-        ref={mapRef}
-        initialArea={area}
+        initialArea={computeInitialArea(drops, area)}
         colorScheme={colorScheme}
         accessibilityLabel={t('drops.map')}
         pins={pins}

@@ -38,7 +38,6 @@ export function OrganizerConsoleScreen({
         <View style={styles.actions}>
           <Button
             label={t('console.openDesk')}
-            icon="scan"
             variant="secondary"
             onPress={() => navigation.navigate('Fulfilment')}
           />
@@ -87,6 +86,6 @@ export function OrganizerConsoleScreen({
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  primaryAction: { flexGrow: 1 },
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  primaryAction: { flex: 1 },
 });

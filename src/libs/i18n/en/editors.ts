@@ -38,7 +38,7 @@ export const editors = {
   },
   position: {
     map: 'Map. Long-press to set the position.',
-    search: 'Search or paste coordinates',
+    search: 'Search a place',
     searching: 'Searching…',
     noResults:
       'No place found. Try the nearest town, or paste coordinates or a map link.',
@@ -48,7 +48,7 @@ export const editors = {
     locating: 'Finding your position…',
     needsAccess: 'Perambo needs your precise location to use your position.',
     allow: 'Turn on location',
-    hint: 'Search, long-press the map or use your position.',
+    hint: 'Search, paste coordinates, long-press the map or use your position.',
     hintWithoutMap:
       'Search a place, paste coordinates or a map link, or use your position.',
     chosen: 'Position: {{coordinates}}',

@@ -40,7 +40,7 @@ export const editors = {
   },
   position: {
     map: 'Mapa. Toque e segure para definir a posição.',
-    search: 'Local ou coordenadas',
+    search: 'Buscar local',
     searching: 'Buscando…',
     noResults:
       'Nenhum local encontrado. Tente a cidade mais próxima, ou cole coordenadas ou um link de mapa.',
@@ -51,7 +51,7 @@ export const editors = {
     needsAccess:
       'O Perambo precisa da sua localização exata para usar sua posição.',
     allow: 'Ativar localização',
-    hint: 'Busque, toque e segure no mapa ou use sua posição.',
+    hint: 'Busque, cole coordenadas, toque e segure no mapa ou use sua posição.',
     hintWithoutMap:
       'Busque um local, cole coordenadas ou um link de mapa, ou use sua posição.',
     chosen: 'Posição: {{coordinates}}',

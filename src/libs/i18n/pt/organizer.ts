@@ -173,8 +173,8 @@ export const organizer = {
   stock: {
     label: 'Estoque restante',
     remaining:
-      '{{remaining, number}} de {{stock, number}} em estoque · Resgates: {{claimed, number}}',
-    expired: 'Expirado · Resgates: {{claimed, number}}',
+      '{{remaining, number}} de {{stock, number}} em estoque · Resgates:\u00a0{{claimed, number}}',
+    expired: 'Expirado · Resgates:\u00a0{{claimed, number}}',
     symbolic: 'Simbólico, não pode ser resgatado',
   },
 };
