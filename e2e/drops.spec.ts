@@ -27,7 +27,7 @@ test('a showcase pays after it has been in view for 10 seconds', async ({
 test('a failed model download succeeds on Retry', async ({ page, hunt }) => {
   const organizer = await createUser({ role: 'organizer' });
   const assetUrl = await uploadModel(organizer);
-  const { drop } = await hunt.start({ organizer, drops: [{ assetUrl }] });
+  const { drop, user } = await hunt.start({ organizer, drops: [{ assetUrl }] });
   await page.route(assetUrl, route => route.abort(), { times: 1 });
 
   await hunt.play(drop);
@@ -36,6 +36,8 @@ test('a failed model download succeeds on Retry', async ({ page, hunt }) => {
 
   // Without a GPU, the browser takes long to compile the model's shaders.
   await expect(page.getByText('There it is!')).toBeVisible({ timeout: 60_000 });
+  await hunt.getButton('Collect').click();
+  await expect.poll(() => fetchCoinBalance(user)).toBe(20);
 });
 
 test('a phone without AR earns the same coins', async ({ page, hunt }) => {
