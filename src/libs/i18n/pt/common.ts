@@ -9,7 +9,7 @@ export const common = {
   edit: 'Editar',
   loading: 'Carregando',
   next: 'Avançar',
-  openSettings: 'Abrir Ajustes',
+  openSettings: 'Abrir configurações',
   retry: 'Tentar de novo',
   save: 'Salvar',
   share: 'Compartilhar',

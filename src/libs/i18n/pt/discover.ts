@@ -15,7 +15,7 @@ export const discover = {
     demo: 'Demo',
     draft: 'Rascunho',
     upcoming: 'Começa em {{duration}}',
-    live: 'Ao vivo · termina em {{duration}}',
+    live: 'No ar · termina em {{duration}}',
     ended: 'Encerrada · prêmios até {{date}}',
     closed: 'Encerrada',
   },

@@ -75,7 +75,8 @@ export const map = {
     },
     blocked: {
       title: 'O acesso à localização está desativado',
-      message: 'Permita nos Ajustes para sabermos quando você chega a um drop.',
+      message:
+        'Permita nas configurações para sabermos quando você chega a um drop.',
     },
     servicesDisabled: {
       title: 'A localização do celular está desligada',
