@@ -51,13 +51,18 @@ type Hub struct {
 	byUser      socketIndex
 	byCampaign  socketIndex
 	isListening bool
+	// needsRepeat has a key for each running broadcast.
+	needsRepeat map[Event]bool
 	// openSockets lets Listen wait for the close frames before the process exits.
 	openSockets sync.WaitGroup
 }
 
 // NewHub returns a Hub that refuses sockets until Listen is connected.
 func NewHub(db *gorm.DB, databaseURL string, logger *slog.Logger, metrics *metrics.Metrics) *Hub {
-	return &Hub{db: db, databaseURL: databaseURL, logger: logger, metrics: metrics, byUser: socketIndex{}, byCampaign: socketIndex{}}
+	return &Hub{
+		db: db, databaseURL: databaseURL, logger: logger, metrics: metrics,
+		byUser: socketIndex{}, byCampaign: socketIndex{}, needsRepeat: map[Event]bool{},
+	}
 }
 
 // Accept takes over connection, and sends it the events of an authenticated user until either side
@@ -134,17 +139,12 @@ func (h *Hub) subscribe(client *socket, campaignID uuid.UUID) {
 }
 
 func (h *Hub) deliver(received message) {
-	payload := encodeEvent(received.Event)
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 
 	switch {
 	case received.isBroadcast():
-		for _, key := range []uuid.UUID{received.Event.CampaignID, allCampaigns} {
-			for client := range h.byCampaign[key] {
-				h.send(client, payload)
-			}
-		}
+		h.startBroadcast(received.Event)
 	case received.IsRevocation:
 		for client := range h.byUser[received.UserID] {
 			if received.SessionID == uuid.Nil || received.SessionID == client.sessionID {
@@ -156,7 +156,7 @@ func (h *Hub) deliver(received message) {
 			if received.Event.CampaignID != uuid.Nil {
 				h.subscribe(client, received.Event.CampaignID)
 			}
-			h.send(client, payload)
+			h.send(client, encodeEvent(received.Event))
 		}
 	}
 }

@@ -6,10 +6,17 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
+
 	"perambo.app/server/internal/database"
 )
 
-const reconnectDelay = time.Second
+const (
+	reconnectDelay = time.Second
+	// heartbeatInterval is how long the listener accepts silence, first before and then after a ping.
+	heartbeatInterval = 5 * time.Second
+)
 
 // Listen receives the events of all instances until ctx is cancelled, and reconnects whenever its
 // database connection is lost. It calls onListening after each successful connection, and returns
@@ -43,7 +50,7 @@ func (h *Hub) receiveNotifications(ctx context.Context, onListening func()) erro
 	onListening()
 
 	for {
-		notification, err := connection.WaitForNotification(ctx)
+		notification, err := waitForNotification(ctx, connection)
 		if err != nil {
 			return fmt.Errorf("wait for notification: %w", err)
 		}
@@ -53,6 +60,26 @@ func (h *Hub) receiveNotifications(ctx context.Context, onListening func()) erro
 		}
 		for _, received := range messages {
 			h.deliver(received)
+		}
+	}
+}
+
+// waitForNotification pings an idle connection, because one that a failover or a firewall has
+// dropped without a reset would otherwise look idle forever.
+func waitForNotification(ctx context.Context, connection *pgx.Conn) (*pgconn.Notification, error) {
+	for {
+		waitCtx, cancelWait := context.WithTimeout(ctx, heartbeatInterval)
+		notification, err := connection.WaitForNotification(waitCtx)
+		cancelWait()
+		if ctx.Err() != nil || !pgconn.Timeout(err) {
+			return notification, err
+		}
+
+		pingCtx, cancelPing := context.WithTimeout(ctx, heartbeatInterval)
+		err = connection.Ping(pingCtx)
+		cancelPing()
+		if err != nil {
+			return nil, err
 		}
 	}
 }
