@@ -14,6 +14,7 @@ import (
 	"perambo.app/server/internal/dropimport"
 	"perambo.app/server/internal/httpapi"
 	"perambo.app/server/internal/jobs"
+	"perambo.app/server/internal/ledger"
 	"perambo.app/server/internal/mail"
 	"perambo.app/server/internal/media"
 	"perambo.app/server/internal/membership"
@@ -68,8 +69,9 @@ func (a *App) wire(ctx context.Context) error {
 	a.Campaigns = campaign.NewService(db, clock, a.Publisher, a.Media, a.Places)
 	a.Drops = drop.NewService(db, clock, a.Publisher, a.Media)
 	a.Demo = demo.NewService(db, clock, a.Media)
-	a.Completions = completion.NewService(db, clock, a.Publisher)
-	a.Rewards = reward.NewService(db, clock, a.Publisher, a.Media, limiter)
+	ledgerWriter := ledger.NewWriter(db)
+	a.Completions = completion.NewService(db, clock, a.Publisher, ledgerWriter)
+	a.Rewards = reward.NewService(db, clock, a.Publisher, a.Media, limiter, ledgerWriter)
 	a.Referrals = referral.NewService(db, clock, a.Media, settings.SecretKey)
 	a.Memberships = membership.NewService(db, clock, a.Publisher, a.Demo, a.Referrals, a.Rewards)
 	a.Deletion = deletion.NewService(db, a.Publisher, a.Memberships)

@@ -11,6 +11,7 @@ import (
 
 	"perambo.app/server/internal/apperror"
 	"perambo.app/server/internal/clock"
+	"perambo.app/server/internal/database/batch"
 	"perambo.app/server/internal/drop"
 	"perambo.app/server/internal/geo"
 	"perambo.app/server/internal/ledger"
@@ -40,22 +41,23 @@ type Service struct {
 	db     *gorm.DB
 	clock  clock.Clock
 	events *realtime.Publisher
+	ledger *ledger.Writer
+	states *batch.Runner[stateKey, state]
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, clock clock.Clock, events *realtime.Publisher) *Service {
-	return &Service{db: db, clock: clock, events: events}
+func NewService(db *gorm.DB, clock clock.Clock, events *realtime.Publisher, writer *ledger.Writer) *Service {
+	return &Service{db: db, clock: clock, events: events, ledger: writer, states: batch.NewRunner(db, stateQuery)}
 }
 
 // Complete pays caller for a drop, once. A repeat is already_completed with the original Result,
 // whatever has changed since, so that a lost response never reads as a failure.
 func (s *Service) Complete(ctx context.Context, caller model.User, dropID uuid.UUID, request Request) (Result, error) {
-	db := s.db.WithContext(ctx)
-	return ledger.RetryOnConflict(func() (Result, error) { return s.attemptCompletion(db, caller, dropID, request) })
+	return ledger.RetryOnConflict(func() (Result, error) { return s.attemptCompletion(ctx, caller, dropID, request) })
 }
 
-func (s *Service) attemptCompletion(db *gorm.DB, caller model.User, dropID uuid.UUID, request Request) (Result, error) {
-	state, err := findState(db, caller.ID, dropID)
+func (s *Service) attemptCompletion(ctx context.Context, caller model.User, dropID uuid.UUID, request Request) (Result, error) {
+	state, err := s.findState(ctx, caller.ID, dropID)
 	if err != nil {
 		return Result{}, err
 	}
@@ -77,10 +79,10 @@ func (s *Service) attemptCompletion(db *gorm.DB, caller model.User, dropID uuid.
 		AccuracyM:   &request.AccuracyM,
 		Source:      request.Source,
 	}
-	if completion.CoinsAwarded, completion.Answers, err = computeAward(db, state.Drop, request.Answers); err != nil {
+	if completion.CoinsAwarded, completion.Answers, err = s.computeAward(ctx, state.Drop, request.Answers); err != nil {
 		return Result{}, err
 	}
-	balance, err := ledger.RecordCompletion(db, *state.MembershipID, completion)
+	balance, err := s.ledger.RecordCompletion(ctx, *state.MembershipID, completion)
 	if err != nil {
 		return Result{}, err
 	}
@@ -89,14 +91,14 @@ func (s *Service) attemptCompletion(db *gorm.DB, caller model.User, dropID uuid.
 }
 
 // computeAward returns the coins to pay and the answers to store.
-func computeAward(db *gorm.DB, target model.Drop, answers []model.Answer) (int, []model.Answer, error) {
+func (s *Service) computeAward(ctx context.Context, target model.Drop, answers []model.Answer) (int, []model.Answer, error) {
 	switch target.Kind {
 	case model.DropMoment:
 		// A moment pays through the referrals that follow it.
 		return 0, nil, nil
 	case model.DropQuiz:
 		var questions []model.QuizQuestion
-		if err := db.Order("position").Find(&questions, "drop_id = ?", target.ID).Error; err != nil {
+		if err := s.db.WithContext(ctx).Order("position").Find(&questions, "drop_id = ?", target.ID).Error; err != nil {
 			return 0, nil, fmt.Errorf("list questions: %w", err)
 		}
 		return scoreQuiz(target.Coins, questions, answers)
@@ -119,25 +121,29 @@ type state struct {
 	EarlierCoins  int
 }
 
-const stateQuery = `
-	SELECT d.id, d.campaign_id, d.kind, d.lat, d.lng, d.radius_m, d.coins, d.deactivated_at,
+type stateKey struct {
+	UserID uuid.UUID `json:"user_id"`
+	DropID uuid.UUID `json:"drop_id"`
+}
+
+var stateQuery = batch.NewQuery[stateKey, state]("user_id uuid, drop_id uuid", `
+	SELECT ordinality, d.id, d.campaign_id, d.kind, d.lat, d.lng, d.radius_m, d.coins, d.deactivated_at,
 		c.is_demo AS c_is_demo, c.starts_at AS c_starts_at, c.ends_at AS c_ends_at, c.ended_at AS c_ended_at,
 		m.id AS membership_id, m.joined_at, m.blocked_at IS NOT NULL AS is_blocked, m.coin_balance,
 		earlier.source AS earlier_source, earlier.coins_awarded AS earlier_coins
-	FROM drops d
+	FROM input
+	JOIN drops d ON d.id = input.drop_id AND (d.assigned_user_id IS NULL OR d.assigned_user_id = input.user_id)
 	JOIN campaigns c ON c.id = d.campaign_id AND c.published_at IS NOT NULL
-	LEFT JOIN memberships m ON m.user_id = @userID AND m.campaign_id = d.campaign_id
-	LEFT JOIN completions earlier ON earlier.user_id = @userID AND earlier.drop_id = d.id
-	WHERE d.id = @dropID AND (d.assigned_user_id IS NULL OR d.assigned_user_id = @userID)`
+	LEFT JOIN memberships m ON m.user_id = input.user_id AND m.campaign_id = d.campaign_id
+	LEFT JOIN completions earlier ON earlier.user_id = input.user_id AND earlier.drop_id = d.id`)
 
-func findState(db *gorm.DB, userID, dropID uuid.UUID) (state, error) {
-	var found state
-	result := db.Raw(stateQuery, map[string]any{"userID": userID, "dropID": dropID}).Scan(&found)
-	if result.Error != nil {
-		return found, fmt.Errorf("read completion state: %w", result.Error)
+func (s *Service) findState(ctx context.Context, userID, dropID uuid.UUID) (state, error) {
+	found, err := s.states.Run(ctx, stateKey{UserID: userID, DropID: dropID})
+	if err != nil {
+		return state{}, fmt.Errorf("read completion state: %w", err)
 	}
-	if result.RowsAffected == 0 {
-		return found, drop.ErrNotFound
+	if found == nil {
+		return state{}, drop.ErrNotFound
 	}
-	return found, nil
+	return *found, nil
 }

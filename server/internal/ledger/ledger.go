@@ -24,7 +24,6 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
-	"perambo.app/server/internal/database"
 	"perambo.app/server/internal/model"
 )
 
@@ -61,20 +60,4 @@ func LockMemberships(tx *gorm.DB, condition string, args ...any) ([]model.Member
 // NewID returns a time-ordered identifier, which keeps inserts at the end of an index.
 func NewID() uuid.UUID {
 	return uuid.Must(uuid.NewV7())
-}
-
-// writeBalance runs a statement that returns the new balance, or no row if its membership is
-// blocked or anonymized. A constraint violation rolls the whole statement back.
-func writeBalance(db *gorm.DB, statement string, args map[string]any) (int, error) {
-	var balance int
-	result := db.Raw(statement, args).Scan(&balance)
-	switch {
-	case database.GetConstraintName(result.Error) != "":
-		return 0, fmt.Errorf("%w: %w", ErrConflict, result.Error)
-	case result.Error != nil:
-		return 0, fmt.Errorf("write ledger: %w", result.Error)
-	case result.RowsAffected == 0:
-		return 0, ErrConflict
-	}
-	return balance, nil
 }

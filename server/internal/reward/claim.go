@@ -10,6 +10,7 @@ import (
 
 	"perambo.app/server/internal/apperror"
 	"perambo.app/server/internal/campaign"
+	"perambo.app/server/internal/database/batch"
 	"perambo.app/server/internal/ledger"
 	"perambo.app/server/internal/model"
 	"perambo.app/server/internal/shortcode"
@@ -25,17 +26,16 @@ type ClaimResult struct {
 // already_claimed with the original ClaimResult, whatever has changed since, so that a lost response
 // never reads as a failure.
 func (s *Service) Claim(ctx context.Context, caller model.User, rewardID uuid.UUID, idempotencyKey string) (ClaimResult, error) {
-	db := s.db.WithContext(ctx)
-	return ledger.RetryOnConflict(func() (ClaimResult, error) { return s.attemptClaim(db, caller, rewardID, idempotencyKey) })
+	return ledger.RetryOnConflict(func() (ClaimResult, error) { return s.attemptClaim(ctx, caller, rewardID, idempotencyKey) })
 }
 
-func (s *Service) attemptClaim(db *gorm.DB, caller model.User, rewardID uuid.UUID, idempotencyKey string) (ClaimResult, error) {
-	state, err := findClaimState(db, caller.ID, rewardID, idempotencyKey)
+func (s *Service) attemptClaim(ctx context.Context, caller model.User, rewardID uuid.UUID, idempotencyKey string) (ClaimResult, error) {
+	state, err := s.findClaimState(ctx, claimKey{UserID: caller.ID, RewardID: rewardID, IdempotencyKey: idempotencyKey})
 	if err != nil {
 		return ClaimResult{}, err
 	}
 	if state.EarlierRedemptionID != nil {
-		return ClaimResult{}, describeRepeatedClaim(db, state)
+		return ClaimResult{}, describeRepeatedClaim(s.db.WithContext(ctx), state)
 	}
 	now := s.clock.Now()
 	if err := checkClaim(state, now); err != nil {
@@ -54,7 +54,7 @@ func (s *Service) attemptClaim(db *gorm.DB, caller model.User, rewardID uuid.UUI
 		ExpiresAt:      state.Reward.ExpiresAt,
 		CreatedAt:      now,
 	}
-	balance, err := recordClaim(db, redemption, state.Reward.PerPlayerLimit)
+	balance, err := s.recordClaim(ctx, redemption, state.Reward.PerPlayerLimit)
 	if err != nil {
 		return ClaimResult{}, err
 	}
@@ -95,11 +95,11 @@ func checkClaim(state claimState, now time.Time) error {
 
 // recordClaim writes the claim. Constraints guard the balance and the stock, but no constraint can
 // guard perPlayerLimit, so that case counts again under the lock of the membership.
-func recordClaim(db *gorm.DB, redemption model.Redemption, perPlayerLimit int) (balance int, err error) {
+func (s *Service) recordClaim(ctx context.Context, redemption model.Redemption, perPlayerLimit int) (balance int, err error) {
 	if perPlayerLimit == 0 {
-		return ledger.RecordClaim(db, redemption)
+		return s.ledger.RecordClaim(ctx, redemption)
 	}
-	err = db.Transaction(func(tx *gorm.DB) error {
+	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if _, err := ledger.LockMemberships(tx, "id = ?", redemption.MembershipID); err != nil {
 			return err
 		}
@@ -113,7 +113,7 @@ func recordClaim(db *gorm.DB, redemption model.Redemption, perPlayerLimit int) (
 		if int(heldCount) >= perPlayerLimit {
 			return ledger.ErrConflict
 		}
-		balance, err = ledger.RecordClaim(tx, redemption)
+		balance, err = ledger.RecordLockedClaim(tx, redemption)
 		return err
 	})
 	return balance, err
@@ -145,26 +145,31 @@ type claimState struct {
 	EarlierRedemptionID *uuid.UUID
 }
 
-const claimStateQuery = `
-	SELECT r.*, c.name AS c_name, c.time_zone AS c_time_zone, c.pickup_instructions AS c_pickup_instructions,
+type claimKey struct {
+	UserID         uuid.UUID `json:"user_id"`
+	RewardID       uuid.UUID `json:"reward_id"`
+	IdempotencyKey string    `json:"idempotency_key"`
+}
+
+var claimStateQuery = batch.NewQuery[claimKey, claimState]("user_id uuid, reward_id uuid, idempotency_key text", `
+	SELECT ordinality, r.*, c.name AS c_name, c.time_zone AS c_time_zone, c.pickup_instructions AS c_pickup_instructions,
 		c.is_demo AS c_is_demo, c.ends_at AS c_ends_at, c.ended_at AS c_ended_at,
 		m.id AS membership_id, m.blocked_at IS NOT NULL AS is_blocked, m.coin_balance,
 		(SELECT count(*) FILTER (WHERE reward_id = r.id AND status <> 'expired')
 			FROM redemptions WHERE membership_id = m.id) AS held_count,
-		(SELECT id FROM redemptions WHERE membership_id = m.id AND idempotency_key = @key) AS earlier_redemption_id
-	FROM rewards r
+		(SELECT id FROM redemptions WHERE membership_id = m.id AND idempotency_key = input.idempotency_key) AS earlier_redemption_id
+	FROM input
+	JOIN rewards r ON r.id = input.reward_id
 	JOIN campaigns c ON c.id = r.campaign_id AND c.published_at IS NOT NULL
-	LEFT JOIN memberships m ON m.user_id = @userID AND m.campaign_id = r.campaign_id
-	WHERE r.id = @rewardID`
+	LEFT JOIN memberships m ON m.user_id = input.user_id AND m.campaign_id = r.campaign_id`)
 
-func findClaimState(db *gorm.DB, userID, rewardID uuid.UUID, idempotencyKey string) (claimState, error) {
-	var found claimState
-	result := db.Raw(claimStateQuery, map[string]any{"userID": userID, "rewardID": rewardID, "key": idempotencyKey}).Scan(&found)
-	if result.Error != nil {
-		return found, fmt.Errorf("read claim state: %w", result.Error)
+func (s *Service) findClaimState(ctx context.Context, key claimKey) (claimState, error) {
+	found, err := s.claimStates.Run(ctx, key)
+	if err != nil {
+		return claimState{}, fmt.Errorf("read claim state: %w", err)
 	}
-	if result.RowsAffected == 0 {
-		return found, errRewardNotFound
+	if found == nil {
+		return claimState{}, errRewardNotFound
 	}
-	return found, nil
+	return *found, nil
 }

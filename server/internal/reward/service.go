@@ -14,6 +14,7 @@ import (
 	"perambo.app/server/internal/campaign"
 	"perambo.app/server/internal/clock"
 	"perambo.app/server/internal/database"
+	"perambo.app/server/internal/database/batch"
 	"perambo.app/server/internal/demo"
 	"perambo.app/server/internal/ledger"
 	"perambo.app/server/internal/media"
@@ -51,11 +52,19 @@ type Service struct {
 	events  *realtime.Publisher
 	media   *media.Service
 	limiter *ratelimit.Limiter
+	ledger  *ledger.Writer
+
+	claimStates *batch.Runner[claimKey, claimState]
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, clock clock.Clock, events *realtime.Publisher, media *media.Service, limiter *ratelimit.Limiter) *Service {
-	return &Service{db: db, clock: clock, events: events, media: media, limiter: limiter}
+func NewService(
+	db *gorm.DB, clock clock.Clock, events *realtime.Publisher, media *media.Service, limiter *ratelimit.Limiter, writer *ledger.Writer,
+) *Service {
+	return &Service{
+		db: db, clock: clock, events: events, media: media, limiter: limiter, ledger: writer,
+		claimStates: batch.NewRunner(db, claimStateQuery),
+	}
 }
 
 // List returns the rewards of a campaign that caller may see, cheapest first.

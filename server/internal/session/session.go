@@ -13,6 +13,7 @@ import (
 
 	"perambo.app/server/internal/apperror"
 	"perambo.app/server/internal/clock"
+	"perambo.app/server/internal/database/batch"
 	"perambo.app/server/internal/model"
 	"perambo.app/server/internal/realtime"
 	"perambo.app/server/internal/secret"
@@ -30,6 +31,19 @@ type Caller struct {
 	User      model.User
 }
 
+type sessionKey struct {
+	SessionID uuid.UUID `json:"session_id"`
+}
+
+type sessionRow struct {
+	model.User
+	ExpiresAt time.Time
+}
+
+var sessionQuery = batch.NewQuery[sessionKey, sessionRow]("session_id uuid", `
+	SELECT ordinality, users.*, sessions.expires_at
+	FROM input JOIN sessions ON sessions.id = session_id JOIN users ON users.id = sessions.user_id`)
+
 // Service manages sessions.
 type Service struct {
 	db         *gorm.DB
@@ -37,6 +51,7 @@ type Service struct {
 	publisher  *realtime.Publisher
 	signingKey []byte
 	parser     *jwt.Parser
+	rows       *batch.Runner[sessionKey, sessionRow]
 }
 
 // NewService returns a Service that signs tokens with a key derived from secretKey.
@@ -47,6 +62,7 @@ func NewService(db *gorm.DB, clock clock.Clock, publisher *realtime.Publisher, s
 		publisher:  publisher,
 		signingKey: secret.DeriveKey(secretKey, "session"),
 		parser:     jwt.NewParser(jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Alg()})),
+		rows:       batch.NewRunner(db, sessionQuery),
 	}
 }
 
@@ -73,19 +89,12 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Caller, error
 		return Caller{}, apperror.Unauthenticated("unauthenticated", "the session token is invalid")
 	}
 
+	row, err := s.rows.Run(ctx, sessionKey{SessionID: sessionID})
+	if err != nil {
+		return Caller{}, fmt.Errorf("find session: %w", err)
+	}
 	now := s.clock.Now()
-	var row struct {
-		model.User
-		ExpiresAt time.Time
-	}
-	result := s.db.WithContext(ctx).Raw(`
-		SELECT users.*, sessions.expires_at
-		FROM sessions JOIN users ON users.id = sessions.user_id
-		WHERE sessions.id = ? AND sessions.expires_at > ?`, sessionID, now).Scan(&row)
-	if result.Error != nil {
-		return Caller{}, fmt.Errorf("find session: %w", result.Error)
-	}
-	if result.RowsAffected == 0 {
+	if row == nil || !row.ExpiresAt.After(now) {
 		return Caller{}, apperror.Unauthenticated("unauthenticated", "the session has expired or been revoked")
 	}
 
