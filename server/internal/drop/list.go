@@ -22,8 +22,7 @@ type Details struct {
 	AssetByteCount *int
 	BoundingBox    *model.BoundingBox   `gorm:"serializer:json"`
 	Questions      []model.QuizQuestion `gorm:"-"`
-	// IsCompleted is set for players only, and CompletionCount for organizers only.
-	IsCompleted     bool
+	// CompletionCount is set for organizers only.
 	CompletionCount int
 }
 

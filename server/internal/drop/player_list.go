@@ -3,65 +3,59 @@ package drop
 import (
 	"context"
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"perambo.app/server/internal/campaign"
+	"perambo.app/server/internal/database/batch"
 	"perambo.app/server/internal/demo"
 	"perambo.app/server/internal/model"
 )
 
-// cachedListCount bounds the drop lists that an instance keeps in memory. A whole stadium fetches
-// the same list whenever a drop changes.
-const cachedListCount = 32
-
-// listKey names one state of the drops of a campaign. The version is read on every request, so no
-// instance serves a stale list.
-type listKey struct {
-	campaignID   uuid.UUID
-	dropsVersion int
+// PlayerView is what decides a member's drop list. Outside the demo, all members who read the same
+// DropsVersion see the same drops. Campaign holds only the columns of playerViewQuery.
+type PlayerView struct {
+	Campaign model.Campaign `gorm:"embedded"`
+	IsMember bool
+	// CompletedDropIDs also has drops of other campaigns.
+	CompletedDropIDs []uuid.UUID `gorm:"serializer:json"`
 }
 
-// ListForPlayer returns the active drops of a campaign that caller has joined, without the correct
-// answers. The questions may be shared between requests and must not be modified.
-func (s *Service) ListForPlayer(ctx context.Context, caller model.User, campaignID uuid.UUID) ([]Details, error) {
+type playerViewKey struct {
+	UserID     uuid.UUID `json:"user_id"`
+	CampaignID uuid.UUID `json:"campaign_id"`
+}
+
+var playerViewQuery = batch.NewQuery[playerViewKey, PlayerView]("user_id uuid, campaign_id uuid", `
+	SELECT ordinality, id, owner_id, published_at, is_demo, drops_version,
+		(SELECT true FROM memberships WHERE user_id = input.user_id AND campaign_id = input.campaign_id) AS is_member,
+		(SELECT json_agg(drop_id) FROM completions WHERE user_id = input.user_id) AS completed_drop_ids
+	FROM input JOIN campaigns ON id = campaign_id`)
+
+// FindPlayerView returns the view of a campaign that caller has joined.
+func (s *Service) FindPlayerView(ctx context.Context, caller model.User, campaignID uuid.UUID) (PlayerView, error) {
+	view, err := s.playerViews.Run(ctx, playerViewKey{UserID: caller.ID, CampaignID: campaignID})
+	switch {
+	case err != nil:
+		return PlayerView{}, fmt.Errorf("read player view: %w", err)
+	case view == nil || !view.Campaign.IsVisibleTo(&caller):
+		return PlayerView{}, campaign.ErrNotFound
+	case !view.IsMember:
+		return PlayerView{}, campaign.ErrNotMember
+	}
+	return *view, nil
+}
+
+// ListForPlayer returns the active drops of the view of caller, without the correct answers.
+func (s *Service) ListForPlayer(ctx context.Context, caller model.User, view PlayerView) ([]Details, error) {
 	db := s.db.WithContext(ctx)
-	parent, _, err := campaign.FindJoined(db, caller, campaignID)
-	if err != nil {
-		return nil, err
+	if !view.Campaign.IsDemo {
+		return findPlayerDetails(db, db.Where("campaign_id = ?", view.Campaign.ID))
 	}
-	var drops []Details
-	if parent.IsDemo {
-		drops, err = findDemoDrops(db, caller)
-	} else {
-		drops, err = s.findSharedDrops(db, parent)
-	}
-	if err != nil {
-		return nil, err
-	}
-	return drops, markCompleted(db, caller.ID, drops)
-}
-
-// findSharedDrops returns a copy of the list that all players of parent see.
-func (s *Service) findSharedDrops(db *gorm.DB, parent model.Campaign) ([]Details, error) {
-	key := listKey{campaignID: parent.ID, dropsVersion: parent.DropsVersion}
-	drops, isCached := s.playerLists.Get(key)
-	if !isCached {
-		var err error
-		if drops, err = findPlayerDetails(db, db.Where("campaign_id = ?", parent.ID)); err != nil {
-			return nil, err
-		}
-		s.playerLists.Add(key, drops)
-	}
-	return slices.Clone(drops), nil
-}
-
-func findDemoDrops(db *gorm.DB, player model.User) ([]Details, error) {
-	drops, err := findPlayerDetails(db, db.Where("assigned_user_id = ?", player.ID))
+	drops, err := findPlayerDetails(db, db.Where("assigned_user_id = ?", caller.ID))
 	for index := range drops {
-		demo.TranslateDrop(&drops[index].Drop, drops[index].Questions, player.Locale)
+		demo.TranslateDrop(&drops[index].Drop, drops[index].Questions, caller.Locale)
 	}
 	return drops, err
 }
@@ -74,19 +68,4 @@ func findPlayerDetails(db, filter *gorm.DB) ([]Details, error) {
 		}
 	}
 	return drops, err
-}
-
-func markCompleted(db *gorm.DB, userID uuid.UUID, drops []Details) error {
-	var dropIDs []uuid.UUID
-	if err := db.Model(&model.Completion{}).Where("user_id = ?", userID).Pluck("drop_id", &dropIDs).Error; err != nil {
-		return fmt.Errorf("list completed drops: %w", err)
-	}
-	isCompleted := make(map[uuid.UUID]bool, len(dropIDs))
-	for _, dropID := range dropIDs {
-		isCompleted[dropID] = true
-	}
-	for index := range drops {
-		drops[index].IsCompleted = isCompleted[drops[index].ID]
-	}
-	return nil
 }

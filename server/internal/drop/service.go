@@ -6,7 +6,6 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/hashicorp/golang-lru/v2/expirable"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -14,6 +13,7 @@ import (
 	"perambo.app/server/internal/campaign"
 	"perambo.app/server/internal/clock"
 	"perambo.app/server/internal/database"
+	"perambo.app/server/internal/database/batch"
 	"perambo.app/server/internal/ledger"
 	"perambo.app/server/internal/media"
 	"perambo.app/server/internal/model"
@@ -32,14 +32,12 @@ type Service struct {
 	clock       clock.Clock
 	events      *realtime.Publisher
 	media       *media.Service
-	playerLists *expirable.LRU[listKey, []Details]
+	playerViews *batch.Runner[playerViewKey, PlayerView]
 }
 
 // NewService returns a Service.
 func NewService(db *gorm.DB, clock clock.Clock, events *realtime.Publisher, media *media.Service) *Service {
-	// A lifetime of zero turns expiry off.
-	playerLists := expirable.NewLRU[listKey, []Details](cachedListCount, nil, 0)
-	return &Service{db: db, clock: clock, events: events, media: media, playerLists: playerLists}
+	return &Service{db: db, clock: clock, events: events, media: media, playerViews: batch.NewRunner(db, playerViewQuery)}
 }
 
 // Create adds a drop to a campaign that caller manages.

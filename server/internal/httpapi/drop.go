@@ -8,16 +8,6 @@ import (
 	"perambo.app/server/internal/model"
 )
 
-func (h *handlers) ListDrops(c fiber.Ctx, id api.ID) error {
-	drops, err := h.Drops.ListForPlayer(c.Context(), getUser(c), id)
-	if err != nil {
-		return err
-	}
-	// The phone's HTTP cache may keep the list, and revalidates it by its ETag on every request.
-	c.Set(fiber.HeaderCacheControl, "private, no-cache")
-	return c.JSON(api.DropList{Items: mapItems(drops, h.toDrop)})
-}
-
 func (h *handlers) ListOrganizerDrops(c fiber.Ctx, id api.ID) error {
 	drops, err := h.Drops.ListForOrganizer(c.Context(), getUser(c), id)
 	if err != nil {
@@ -110,7 +100,6 @@ func (h *handlers) toDrop(source drop.Details) api.Drop {
 		AssetBytes: source.AssetByteCount,
 		OverlayURL: h.Media.BuildOptionalURL(source.OverlayKey),
 		Active:     source.DeactivatedAt == nil,
-		Completed:  source.IsCompleted,
 		Questions:  mapItems(source.Questions, h.toQuestion),
 	}
 	if box := source.BoundingBox; box != nil {

@@ -2,6 +2,9 @@ package httpapi
 
 import (
 	"github.com/gofiber/fiber/v3"
+	"github.com/google/uuid"
+	"github.com/hashicorp/golang-lru/v2/expirable"
+	"golang.org/x/sync/singleflight"
 	"gorm.io/gorm"
 
 	"perambo.app/server/internal/account"
@@ -57,10 +60,13 @@ type Services struct {
 type handlers struct {
 	Services
 	upgradeToEvents fiber.Handler
+	dropLists       *expirable.LRU[uuid.UUID, *encodedDropList]
+	dropListLoads   singleflight.Group
 }
 
 func newHandlers(services Services) *handlers {
-	h := &handlers{Services: services}
+	// A lifetime of zero turns expiry off.
+	h := &handlers{Services: services, dropLists: expirable.NewLRU[uuid.UUID, *encodedDropList](cachedDropListCount, nil, 0)}
 	h.upgradeToEvents = newEventsUpgrader(h.serveEvents)
 	return h
 }

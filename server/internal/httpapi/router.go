@@ -8,7 +8,6 @@ import (
 	"time"
 
 	"github.com/gofiber/fiber/v3"
-	"github.com/gofiber/fiber/v3/middleware/etag"
 	"github.com/gofiber/fiber/v3/middleware/recover"
 
 	"perambo.app/server/api"
@@ -69,8 +68,6 @@ func NewRouter(options Options) (*fiber.App, error) {
 		router.Use(middleware)
 	}
 	router.Use(setDefaultHeaders, setDeadline, rejectUnstorableURL, compressLargeResponse)
-	// The tag is weak, because it is computed before compression.
-	router.Use("/campaigns/:id/drops", etag.New(etag.Config{Weak: true}))
 
 	api.RegisterHandlersWithOptions(router, newHandlers(options.Services), api.FiberServerOptions{
 		HandlerMiddlewares: []api.HandlerMiddlewareFunc{newContractGuard(document, options.Services.Sessions).enforce},
