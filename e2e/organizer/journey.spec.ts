@@ -146,6 +146,10 @@ async function playDrops(phone: Phone, i18n: I18n) {
   await walkAndPlay('Fan photo');
   await getButton(page, 'Take photo').click();
   await getButton(page, 'Share').click();
+  // The preview composes the photo on the CPU, which is slow beside other tests.
+  await expect(page.getByText('Moment shared')).toBeVisible({
+    timeout: 90_000,
+  });
   await hunt.returnToMap();
   await hunt.getBalance(30).click();
 }
