@@ -25,7 +25,7 @@ func (s *Server) DisconnectDatabase() {
 	s.administerDatabase(func(ctx context.Context, connection *pgx.Conn, name string) {
 		_, err := connection.Exec(ctx, "ALTER DATABASE "+pgx.Identifier{name}.Sanitize()+" ALLOW_CONNECTIONS false")
 		require.NoError(s.t, err)
-		_, err = connection.Exec(ctx, "SELECT pg_terminate_backend(pid, $2) FROM pg_stat_activity WHERE datname = $1",
+		_, err = connection.Exec(ctx, "SELECT pg_terminate_backend(pid, $2) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user",
 			name, waitTimeout.Milliseconds())
 		require.NoError(s.t, err)
 	})

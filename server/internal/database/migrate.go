@@ -2,7 +2,6 @@ package database
 
 import (
 	"context"
-	"database/sql"
 	"fmt"
 
 	"github.com/pressly/goose/v3"
@@ -24,11 +23,6 @@ func Migrate(ctx context.Context, db *gorm.DB) error {
 	if err != nil {
 		return err
 	}
-	return MigratePool(ctx, pool)
-}
-
-// MigratePool is Migrate for a pool that GORM does not wrap.
-func MigratePool(ctx context.Context, pool *sql.DB) error {
 	locker, err := lock.NewPostgresSessionLocker(lock.WithLockTimeout(migrationLockRetrySeconds, migrationLockRetryCount))
 	if err != nil {
 		return fmt.Errorf("create migration lock: %w", err)

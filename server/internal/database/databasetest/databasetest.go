@@ -1,27 +1,24 @@
 // Package databasetest gives each test its own migrated PostgreSQL database, on the server that
-// DATABASE_URL names (default: localhost:5432).
+// DATABASE_URL names (default: localhost:5432). The role needs only CREATEDB.
 package databasetest
 
 import (
 	"cmp"
 	"context"
-	"database/sql"
+	"crypto/rand"
+	"fmt"
 	"net/url"
 	"os"
-	"strconv"
 	"strings"
 	"testing"
 
-	"github.com/jackc/pgx/v5/pgconn"
-	"github.com/peterldowns/pgtestdb"
-	"github.com/peterldowns/pgtestdb/migrators/common"
+	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
 	"perambo.app/server/internal/clock"
 	"perambo.app/server/internal/config"
 	"perambo.app/server/internal/database"
-	"perambo.app/server/migrations"
 )
 
 // These bounds keep a test run inside PostgreSQL's default limit of 100 connections.
@@ -32,7 +29,7 @@ const (
 
 var databaseSemaphore = make(chan struct{}, maxDatabasesPerProcess)
 
-// New returns a pool on a new database that is dropped when the test passes.
+// New returns a pool on a new database that is dropped when the test ends.
 //
 // It waits while other tests hold the maximum number of databases, so a test must create only one,
 // and its subtests must not call t.Parallel.
@@ -47,8 +44,19 @@ func Create(t testing.TB) config.Database {
 	databaseSemaphore <- struct{}{}
 	t.Cleanup(func() { <-databaseSemaphore })
 
-	created := pgtestdb.Custom(t, loadServerConfig(t), migrator{})
-	return config.Database{URL: created.URL(), MaxConnections: maxConnectionsPerDatabase}
+	template, err := getTemplateName()
+	require.NoError(t, err)
+	name := "perambo_test_" + strings.ToLower(rand.Text())
+	require.NoError(t, executeStatements(t.Context(), "CREATE DATABASE "+name+" TEMPLATE "+template))
+	t.Cleanup(func() {
+		// DROP DATABASE WITH (FORCE) needs a superuser whenever autovacuum is connected.
+		require.NoError(t, executeStatements(context.WithoutCancel(t.Context()),
+			"SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE usename = current_user AND datname = '"+name+"'",
+			"DROP DATABASE "+name))
+	})
+	databaseURL, err := buildURL(name)
+	require.NoError(t, err)
+	return config.Database{URL: databaseURL, MaxConnections: maxConnectionsPerDatabase}
 }
 
 // Open returns a pool that is closed when the test ends.
@@ -60,36 +68,35 @@ func Open(t testing.TB, settings config.Database, timeSource clock.Clock) *gorm.
 	return db
 }
 
-func loadServerConfig(t testing.TB) pgtestdb.Config {
-	t.Helper()
-	databaseURL := cmp.Or(os.Getenv("DATABASE_URL"), "postgres://localhost:5432/postgres")
-	parsedURL, err := url.Parse(databaseURL)
-	require.NoError(t, err, "DATABASE_URL")
-	resolved, err := pgconn.ParseConfig(databaseURL)
-	require.NoError(t, err, "DATABASE_URL")
-
-	// pgtestdb concatenates these values into a URL without escaping them.
-	password := strings.ReplaceAll(url.QueryEscape(resolved.Password), "+", "%20")
-	return pgtestdb.Config{
-		DriverName: "pgx",
-		Host:       strings.TrimSuffix(parsedURL.Host, ":"+parsedURL.Port()),
-		Port:       strconv.Itoa(int(resolved.Port)),
-		User:       resolved.User,
-		Password:   password,
-		// The database that DATABASE_URL names may not exist yet.
-		Database:                  "postgres",
-		Options:                   parsedURL.RawQuery,
-		TestRole:                  &pgtestdb.Role{Username: resolved.User, Password: password},
-		ForceTerminateConnections: true,
+// buildURL returns DATABASE_URL with name as its database.
+func buildURL(name string) (string, error) {
+	serverURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), "postgres://localhost:5432"))
+	if err != nil {
+		return "", fmt.Errorf("DATABASE_URL is invalid: %w", err)
 	}
+	serverURL.Path = "/" + name
+	return serverURL.String(), nil
 }
 
-type migrator struct{}
-
-func (migrator) Hash() (string, error) {
-	return common.HashDirs(migrations.Files, "*.sql", ".")
+// connectToServer uses the maintenance database, because the one of DATABASE_URL may not exist yet.
+func connectToServer(ctx context.Context) (*pgx.Conn, error) {
+	databaseURL, err := buildURL("postgres")
+	if err != nil {
+		return nil, err
+	}
+	return database.Connect(ctx, databaseURL)
 }
 
-func (migrator) Migrate(ctx context.Context, pool *sql.DB, _ pgtestdb.Config) error {
-	return database.MigratePool(ctx, pool)
+func executeStatements(ctx context.Context, statements ...string) error {
+	connection, err := connectToServer(ctx)
+	if err != nil {
+		return err
+	}
+	defer func() { _ = connection.Close(ctx) }()
+	for _, statement := range statements {
+		if _, err := connection.Exec(ctx, statement); err != nil {
+			return fmt.Errorf("%s: %w", statement, err)
+		}
+	}
+	return nil
 }
