@@ -63,7 +63,7 @@ func (a *App) wire(ctx context.Context) error {
 		return err
 	}
 	a.closers = append(a.closers, bucket)
-	a.Media = media.NewService(db, clock, bucket, settings.PublicURL)
+	a.Media = media.NewService(db, clock, bucket, limiter, settings.PublicURL)
 	a.Places = place.NewService(db)
 
 	a.Campaigns = campaign.NewService(db, clock, a.Publisher, a.Media, a.Places)
@@ -84,6 +84,7 @@ func (a *App) wire(ctx context.Context) error {
 
 	a.Jobs = []jobs.Job{
 		{Name: "scan-for-player-flags", Interval: time.Minute, Run: a.PlayerFlags.Scan},
+		{Name: "store-demo-pictures", Interval: time.Minute, Run: a.Demo.StorePictures},
 		{Name: "purge-ownerless-photos", Interval: 15 * time.Second, Run: a.Media.PurgeOwnerlessPhotos},
 		{Name: "purge-unused-media", Interval: time.Hour, Run: a.Media.PurgeUnused},
 		{Name: "refund-expired-redemptions", Interval: 5 * time.Second, Run: a.Rewards.RefundExpired},

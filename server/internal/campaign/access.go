@@ -20,7 +20,6 @@ var (
 	ErrDemoProtected = apperror.Invalid("demo_protected", "the operation does not apply to the demo campaign")
 	ErrNotMember     = apperror.Forbidden("not_a_member", "the caller has not joined the campaign")
 	ErrPlayerBlocked = apperror.Forbidden("player_blocked", "the caller is blocked in the campaign")
-	ErrCallerDeleted = apperror.Unauthenticated("unauthenticated", "the account was deleted during the request")
 )
 
 // FindVisible returns a published campaign, or a draft that viewer manages.

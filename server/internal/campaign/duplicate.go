@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"perambo.app/server/internal/account"
 	"perambo.app/server/internal/database"
 	"perambo.app/server/internal/ledger"
 	"perambo.app/server/internal/model"
@@ -27,6 +28,9 @@ var copyNumberPattern = regexp.MustCompile(`-[0-9]{1,2}$`)
 func (s *Service) Duplicate(ctx context.Context, caller model.User, id uuid.UUID) (model.Campaign, error) {
 	var draft model.Campaign
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := account.LockAgainstDeletion(tx, caller.ID); err != nil {
+			return err
+		}
 		original, err := LockManaged(tx, caller, id)
 		if err != nil {
 			return err

@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"perambo.app/server/internal/account"
 	"perambo.app/server/internal/apperror"
 	"perambo.app/server/internal/geo"
 	"perambo.app/server/internal/ledger"
@@ -48,6 +49,9 @@ func (s *Service) Create(ctx context.Context, caller model.User, input Input) (m
 	}
 	var created model.Campaign
 	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+		if err := account.LockAgainstDeletion(tx, caller.ID); err != nil {
+			return err
+		}
 		if created, err = s.buildEdited(tx, caller, defaults, input); err != nil {
 			return err
 		}

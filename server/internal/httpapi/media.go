@@ -16,6 +16,9 @@ import (
 )
 
 func (h *handlers) UploadMedia(c fiber.Ctx) error {
+	if err := h.Media.AdmitUpload(c.Context(), getUser(c)); err != nil {
+		return err
+	}
 	var content *media.TemporaryFile
 	fields, err := readForm(c, media.MaxByteCount, func(file io.Reader) (err error) {
 		content, err = media.Receive(file)

@@ -10,8 +10,10 @@ import (
 	"github.com/gofiber/fiber/v3"
 
 	"perambo.app/server/api"
+	"perambo.app/server/internal/account"
 	"perambo.app/server/internal/apperror"
 	"perambo.app/server/internal/database"
+	"perambo.app/server/internal/ledger"
 )
 
 var statusByKind = map[apperror.Kind]int{
@@ -49,9 +51,12 @@ func toProblem(err error) api.Problem {
 	if database.IsUnavailable(err) {
 		return api.Problem{Status: fiber.StatusServiceUnavailable, Code: api.ErrorCodeUnavailable, Detail: "a dependency does not answer; retry"}
 	}
+	if errors.Is(err, ledger.ErrConflict) {
+		return api.Problem{Status: fiber.StatusServiceUnavailable, Code: api.ErrorCodeUnavailable, Detail: "concurrent requests kept changing the data; retry"}
+	}
 	// A row could not refer to the caller, whose account was deleted during this request.
 	if strings.HasSuffix(database.GetConstraintName(err), "_user_id_fkey") {
-		return api.Problem{Status: fiber.StatusUnauthorized, Code: api.ErrorCodeUnauthenticated, Detail: "the account has been deleted"}
+		return toApplicationProblem(account.ErrDeleted)
 	}
 	return api.Problem{Status: fiber.StatusInternalServerError, Code: api.ErrorCodeInternalError, Detail: "the server log has the cause"}
 }

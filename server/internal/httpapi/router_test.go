@@ -13,6 +13,7 @@ import (
 
 	"perambo.app/server/api"
 	"perambo.app/server/internal/apitest"
+	"perambo.app/server/internal/ledger"
 	"perambo.app/server/internal/model"
 )
 
@@ -73,6 +74,13 @@ func TestUnexpectedFailureRevealsNothing(t *testing.T) {
 			assert.NotContains(t, string(response.Body), "internal detail")
 		})
 	}
+}
+
+func TestLedgerConflictThatOutlastsItsRetriesIsUnavailable(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t, apitest.WithMiddleware(func(fiber.Ctx) error { return ledger.ErrConflict }))
+
+	server.NewClient().Get("/healthz").RequireProblem(http.StatusServiceUnavailable, api.ErrorCodeUnavailable)
 }
 
 func TestLogHoldsRoutePatternsButNoSecretOrPosition(t *testing.T) {

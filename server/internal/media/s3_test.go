@@ -90,6 +90,18 @@ func TestS3OutageGivesServiceUnavailable(t *testing.T) {
 	postMedia(player, model.PurposeMoment, server.EncodePixel()).RequireProblem(http.StatusServiceUnavailable, api.ErrorCodeUnavailable)
 }
 
+func TestDemoInstalledDuringAnS3OutageGetsItsPicturesAfterwards(t *testing.T) {
+	server := startS3Server(t)
+	server.isDown.Store(true)
+	demo := server.InstallDemo()
+	require.Error(t, server.RunJob("store-demo-pictures"))
+	server.isDown.Store(false)
+
+	require.NoError(t, server.RunJob("store-demo-pictures"))
+
+	server.NewClient().Get(demo.ListRewards()[0].ImageURL).RequireStatus(http.StatusOK)
+}
+
 func TestS3PurgeRetriesAfterAnOutage(t *testing.T) {
 	server := startS3Server(t)
 	uploadMedia(server.NewUser(model.RolePlayer), model.PurposeMoment, server.EncodePixel())

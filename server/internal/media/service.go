@@ -17,6 +17,7 @@ import (
 	"perambo.app/server/internal/apperror"
 	"perambo.app/server/internal/clock"
 	"perambo.app/server/internal/model"
+	"perambo.app/server/internal/ratelimit"
 )
 
 const urlPath = "/media/"
@@ -28,6 +29,7 @@ type Service struct {
 	db        *gorm.DB
 	clock     clock.Clock
 	bucket    *Bucket
+	limiter   *ratelimit.Limiter
 	publicURL string
 	// pixelBudget bounds the memory of the images being decoded at one time.
 	pixelBudget *semaphore.Weighted
@@ -36,11 +38,12 @@ type Service struct {
 }
 
 // NewService returns a Service whose URLs start with publicURL.
-func NewService(db *gorm.DB, timeSource clock.Clock, bucket *Bucket, publicURL string) *Service {
+func NewService(db *gorm.DB, timeSource clock.Clock, bucket *Bucket, limiter *ratelimit.Limiter, publicURL string) *Service {
 	return &Service{
 		db:          db,
 		clock:       timeSource,
 		bucket:      bucket,
+		limiter:     limiter,
 		publicURL:   publicURL,
 		pixelBudget: semaphore.NewWeighted(concurrentPixelCount),
 		modelSlots:  semaphore.NewWeighted(concurrentModelCount),
@@ -74,6 +77,15 @@ func (s *Service) ResolveURL(tx *gorm.DB, callerID uuid.UUID, purpose model.Medi
 		return "", unknownMedia
 	}
 	return record.Key, err
+}
+
+// ResolveOptionalURL is ResolveURL for a field that an empty mediaURL clears: it then returns nil.
+func (s *Service) ResolveOptionalURL(tx *gorm.DB, callerID uuid.UUID, purpose model.MediaPurpose, field, mediaURL string) (*string, error) {
+	if mediaURL == "" {
+		return nil, nil
+	}
+	key, err := s.ResolveURL(tx, callerID, purpose, field, mediaURL)
+	return &key, err
 }
 
 // Find returns the description of key. It is not_found for a moment photo unless callerID, which

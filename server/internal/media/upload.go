@@ -1,21 +1,21 @@
 package media
 
 import (
-	"bytes"
 	"context"
-	"crypto/sha256"
 	"errors"
 	"fmt"
 	"image"
 	"io"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
+	"perambo.app/server/internal/account"
 	"perambo.app/server/internal/apperror"
 	"perambo.app/server/internal/database"
 	"perambo.app/server/internal/model"
+	"perambo.app/server/internal/ratelimit"
 )
 
 const (
@@ -23,8 +23,10 @@ const (
 	organizerQuotaByteCount = 2 << 30
 	// minChargedByteCount makes the quota bound the number of files too.
 	minChargedByteCount = 64 << 10
-	bundledKeyPrefix    = "bundled-"
 )
+
+// playerUploadLimit bounds the decoding that one player can cause, since a refused file uses no quota.
+var playerUploadLimit = ratelimit.Limit{Name: "uploads of one player", MaxCount: 30, Window: 10 * time.Minute}
 
 // Upload is a stored file. ImageSize is zero for a model.
 type Upload struct {
@@ -39,6 +41,14 @@ type normalizedFile struct {
 	extension   string
 	boundingBox *model.BoundingBox
 	imageSize   image.Point
+}
+
+// AdmitUpload counts an upload against the rate limit of players. Call it before receiving the file.
+func (s *Service) AdmitUpload(ctx context.Context, caller model.User) error {
+	if caller.Role != model.RolePlayer {
+		return nil
+	}
+	return s.limiter.Consume(ctx, playerUploadLimit, caller.ID.String())
 }
 
 // Store validates and normalizes content, and stores it within the caller's quota.
@@ -65,30 +75,6 @@ func (s *Service) Store(ctx context.Context, caller model.User, purpose model.Me
 	return Upload{Media: record, ImageSize: normalized.imageSize}, s.deleteIfOwnerless(ctx, record.Key)
 }
 
-// StoreBundled stores a file that ships with the server and returns its key. The key derives from
-// the content, so a repeat changes nothing. Bundled files have no owner and are never purged.
-func (s *Service) StoreBundled(ctx context.Context, purpose model.MediaPurpose, content []byte) (string, error) {
-	normalized, err := s.normalize(ctx, purpose, io.NewSectionReader(bytes.NewReader(content), 0, int64(len(content))))
-	if err != nil {
-		return "", err
-	}
-	defer normalized.Close()
-
-	// Hashing the stored form keeps a key's bytes fixed even if a later encoder writes others.
-	hash := sha256.New()
-	if _, err := io.Copy(hash, normalized.newReader()); err != nil {
-		return "", fmt.Errorf("hash bundled media: %w", err)
-	}
-	record := s.describe(normalized, fmt.Sprintf("%s%.16x", bundledKeyPrefix, hash.Sum(nil)), purpose)
-	if err := s.bucket.write(ctx, record.Key, record.ContentType, normalized.newReader()); err != nil {
-		return "", err
-	}
-	if err := s.db.WithContext(ctx).Clauses(clause.OnConflict{DoNothing: true}).Create(&record).Error; err != nil {
-		return "", fmt.Errorf("insert bundled media: %w", err)
-	}
-	return record.Key, nil
-}
-
 func (s *Service) normalize(ctx context.Context, purpose model.MediaPurpose, content *io.SectionReader) (normalizedFile, error) {
 	if purpose == model.PurposeModel {
 		return s.normalizeModel(ctx, content)
@@ -113,6 +99,9 @@ func (s *Service) insertWithinQuota(ctx context.Context, caller model.User, reco
 		quota = playerQuotaByteCount
 	}
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := account.LockAgainstDeletion(tx, caller.ID); err != nil {
+			return err
+		}
 		if err := database.Lock(tx, "media-quota:"+caller.ID.String()); err != nil {
 			return err
 		}
@@ -140,7 +129,7 @@ func (s *Service) deleteIfOwnerless(ctx context.Context, key string) error {
 	if err != nil || hasOwner {
 		return err
 	}
-	return errors.Join(apperror.Unauthenticated("unauthenticated", "the account was deleted during the upload"), s.bucket.delete(ctx, key))
+	return errors.Join(account.ErrDeleted, s.bucket.delete(ctx, key))
 }
 
 // disown returns the quota of a failed write and leaves any partial object to the next purge.

@@ -120,6 +120,17 @@ func TestSimultaneousUploadsStayWithinTheQuota(t *testing.T) {
 	assert.Equal(t, map[int]int{http.StatusCreated: 2, http.StatusUnprocessableEntity: 4}, actual)
 }
 
+func TestRefusedUploadsCountTowardsTheRateLimitOfAPlayer(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	player := server.NewUser(model.RolePlayer)
+	for range 30 {
+		postMedia(player, model.PurposeMoment, []byte("not an image")).RequireStatus(http.StatusUnprocessableEntity)
+	}
+
+	postMedia(player, model.PurposeMoment, server.EncodePixel()).RequireProblem(http.StatusTooManyRequests, api.ErrorCodeRateLimited)
+}
+
 func TestARequestMayReferOnlyToAnUploadOfTheRightPurpose(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -7,11 +7,10 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
+	"perambo.app/server/internal/account"
 	"perambo.app/server/internal/apperror"
 	"perambo.app/server/internal/campaign"
-	"perambo.app/server/internal/database"
 	"perambo.app/server/internal/demo"
 	"perambo.app/server/internal/geo"
 	"perambo.app/server/internal/ledger"
@@ -73,8 +72,7 @@ func (s *Service) attemptJoin(db *gorm.DB, caller model.User, campaignID uuid.UU
 
 // insertMembership saves created, and sets its ReferredBy if an inviter is paid.
 func (s *Service) insertMembership(tx *gorm.DB, caller model.User, created *model.Membership, referralToken string) error {
-	// The share lock keeps account deletion from missing the new membership.
-	if err := lockUser(tx, caller.ID, clause.Locking{Strength: clause.LockingStrengthShare}); err != nil {
+	if err := account.LockAgainstDeletion(tx, caller.ID); err != nil {
 		return err
 	}
 	inviter, err := s.referrals.RegisterJoin(tx, created.CampaignID, caller, referralToken)
@@ -126,9 +124,4 @@ func (s *Service) MoveDemo(ctx context.Context, caller model.User, campaignID uu
 	}
 	s.events.PublishToUser(caller.ID, realtime.Event{Type: realtime.EventDrops, CampaignID: campaignID})
 	return nil
-}
-
-func lockUser(tx *gorm.DB, userID uuid.UUID, locking clause.Locking) error {
-	_, err := database.Take[model.User](tx.Clauses(locking).Select("id").Where("id = ?", userID), campaign.ErrCallerDeleted)
-	return err
 }

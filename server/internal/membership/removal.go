@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"perambo.app/server/internal/account"
 	"perambo.app/server/internal/apperror"
 	"perambo.app/server/internal/campaign"
 	"perambo.app/server/internal/database"
@@ -62,7 +63,7 @@ func (s *Service) Block(ctx context.Context, caller model.User, membershipID uui
 // To keep the lock order, call it first in the transaction tx and delete the user row last. Call
 // publishEvents after the commit.
 func (s *Service) EraseUser(tx *gorm.DB, userID uuid.UUID) (publishEvents func(), err error) {
-	if err := lockUser(tx, userID, ledger.RowLock); err != nil {
+	if err := account.LockForDeletion(tx, userID); err != nil {
 		return nil, err
 	}
 	if err := campaign.TransferToBuiltInAdmin(tx, userID); err != nil {

@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"perambo.app/server/internal/account"
 	"perambo.app/server/internal/apperror"
 	"perambo.app/server/internal/campaign"
 	"perambo.app/server/internal/clock"
@@ -89,7 +90,7 @@ func ensureToken(tx *gorm.DB, membershipID uuid.UUID) (token string, isNew bool,
 	case err != nil:
 		return "", false, err
 	case len(memberships) == 0:
-		return "", false, campaign.ErrCallerDeleted
+		return "", false, account.ErrDeleted
 	case memberships[0].ReferralToken != nil:
 		return *memberships[0].ReferralToken, false, nil
 	}

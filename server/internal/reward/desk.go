@@ -9,8 +9,8 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"perambo.app/server/internal/account"
 	"perambo.app/server/internal/apperror"
-	"perambo.app/server/internal/campaign"
 	"perambo.app/server/internal/database"
 	"perambo.app/server/internal/ledger"
 	"perambo.app/server/internal/model"
@@ -62,7 +62,7 @@ func (s *Service) Fulfil(ctx context.Context, caller model.User, typedCode strin
 	result := db.Model(&model.Redemption{}).Where("id = ? AND status = 'pending' AND expires_at > ?", ticket.ID, now).
 		Updates(map[string]any{"status": model.RedemptionFulfilled, "fulfilled_at": now, "fulfilled_by": caller.ID})
 	if errors.Is(result.Error, gorm.ErrForeignKeyViolated) {
-		return DeskTicket{}, campaign.ErrCallerDeleted
+		return DeskTicket{}, account.ErrDeleted
 	}
 	if result.Error != nil {
 		return DeskTicket{}, fmt.Errorf("fulfil redemption: %w", result.Error)
