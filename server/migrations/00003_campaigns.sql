@@ -47,10 +47,26 @@ CREATE TABLE drops (
     overlay_key      text REFERENCES media,
     -- Null while the drop is active.
     deactivated_at   timestamptz,
+    -- A deleted drop of a published campaign keeps its row, to pay the completions queued on phones.
+    deleted_at       timestamptz CHECK (deleted_at IS NULL OR deactivated_at IS NOT NULL),
     created_at       timestamptz NOT NULL
 );
 CREATE INDEX ON drops (campaign_id, assigned_user_id);
 CREATE INDEX ON drops (assigned_user_id) WHERE assigned_user_id IS NOT NULL;
+
+-- What a drop of a published campaign was until an edit, for the completions queued before it.
+CREATE TABLE drop_revisions (
+    id          uuid PRIMARY KEY,
+    drop_id     uuid NOT NULL REFERENCES drops ON DELETE CASCADE,
+    kind        text NOT NULL,
+    lat         double precision NOT NULL,
+    lng         double precision NOT NULL,
+    radius_m    integer NOT NULL,
+    coins       integer NOT NULL,
+    replaced_at timestamptz NOT NULL
+);
+
+CREATE INDEX ON drop_revisions (drop_id, replaced_at);
 
 CREATE TABLE quiz_questions (
     id                uuid PRIMARY KEY,
@@ -84,4 +100,4 @@ CREATE TABLE rewards (
 CREATE INDEX ON rewards (campaign_id);
 
 -- +goose Down
-DROP TABLE rewards, quiz_questions, drops, campaigns;
+DROP TABLE rewards, quiz_questions, drop_revisions, drops, campaigns;

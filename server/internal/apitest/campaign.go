@@ -122,6 +122,12 @@ func (c *Campaign) PatchDrop(drop api.Drop, body Object) *Response {
 	return c.Organizer.Patch("/organizer/drops/"+drop.ID.String(), body)
 }
 
+// DeleteDrop deletes a drop.
+func (c *Campaign) DeleteDrop(drop api.Drop) {
+	c.server.t.Helper()
+	c.Organizer.Delete("/organizer/drops/" + drop.ID.String()).RequireStatus(http.StatusNoContent)
+}
+
 // ListDrops returns the drops as the organizer sees them.
 func (c *Campaign) ListDrops() []api.Drop {
 	c.server.t.Helper()

@@ -1,10 +1,12 @@
 package completion
 
 import (
+	"context"
 	"time"
 
 	"perambo.app/server/internal/apperror"
 	"perambo.app/server/internal/campaign"
+	"perambo.app/server/internal/drop"
 	"perambo.app/server/internal/geo"
 	"perambo.app/server/internal/model"
 )
@@ -14,6 +16,20 @@ const (
 	maxQueueAge  = 24 * time.Hour
 	maxClockLead = 5 * time.Minute
 )
+
+// checkCompletion is checkRules, except that a refused queued completion is checked again against
+// the drop as it was at its time, which then replaces state.Drop.
+func (s *Service) checkCompletion(ctx context.Context, state *state, request Request) (time.Time, error) {
+	now := s.clock.Now()
+	completedAt, err := checkRules(*state, request, now)
+	if err == nil || request.Source != model.SourceQueued || request.CompletedAt == nil {
+		return completedAt, err
+	}
+	if state.Drop, err = drop.FindRevision(s.db.WithContext(ctx), state.Drop, *request.CompletedAt); err != nil {
+		return time.Time{}, err
+	}
+	return checkRules(*state, request, now)
+}
 
 // checkRules returns the time of the completion, or the first rule that it breaks.
 func checkRules(state state, request Request, now time.Time) (time.Time, error) {
@@ -41,7 +57,7 @@ func checkRules(state state, request Request, now time.Time) (time.Time, error) 
 
 func checkReplay(state state, completedAt *time.Time, now time.Time) error {
 	switch {
-	case state.Drop.Kind != model.DropCollectible && state.Drop.Kind != model.DropShowcase:
+	case !state.Drop.Kind.IsQueueable():
 		return apperror.Invalid("queue_not_allowed", "a drop of kind %s cannot be queued", state.Drop.Kind)
 	case completedAt == nil:
 		return apperror.Validation(apperror.FieldError{Field: "completedAt", Code: "required"})

@@ -65,7 +65,7 @@ func (s *Service) attemptCompletion(ctx context.Context, caller model.User, drop
 		original := Result{CoinsAwarded: state.EarlierCoins, CoinBalance: state.CoinBalance, Source: *state.EarlierSource}
 		return Result{}, apperror.Duplicate("already_completed", "the caller has already completed drop %s", dropID).WithResult(original)
 	}
-	completedAt, err := checkRules(state, request, s.clock.Now())
+	completedAt, err := s.checkCompletion(ctx, &state, request)
 	if err != nil {
 		return Result{}, err
 	}

@@ -53,6 +53,9 @@ func (s *Service) saveEdit(tx *gorm.DB, caller model.User, parent model.Campaign
 	if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&edited.Drop).Error; err != nil {
 		return Details{}, fmt.Errorf("save drop: %w", err)
 	}
+	if err := recordRevision(tx, parent, current.Drop, edited.Drop, s.clock.Now()); err != nil {
+		return Details{}, err
+	}
 	if err := replaceQuestions(tx, edited.ID, edited.Questions); err != nil {
 		return Details{}, err
 	}

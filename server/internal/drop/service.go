@@ -2,8 +2,10 @@
 package drop
 
 import (
+	"cmp"
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -88,18 +90,33 @@ func (s *Service) Update(ctx context.Context, caller model.User, id uuid.UUID, i
 	return updated, err
 }
 
-// Delete removes a drop, or pauses it if it has completions.
+// Delete removes a drop, or pauses it if it has completions. In a published campaign the row stays,
+// hidden from every list, so that a completion queued before the deletion is still paid.
 func (s *Service) Delete(ctx context.Context, caller model.User, id uuid.UUID) error {
 	return s.changeDrop(ctx, caller, id, func(tx *gorm.DB, parent model.Campaign, current Details) error {
 		if current.CompletionCount > 0 {
 			_, err := s.saveEdit(tx, caller, parent, current, Input{IsActive: new(false)})
 			return err
 		}
-		if err := tx.Delete(&current.Drop).Error; err != nil {
+		if parent.PublishedAt != nil {
+			return softDelete(tx, current.Drop, s.clock.Now())
+		}
+		if err := tx.Unscoped().Delete(&current.Drop).Error; err != nil {
 			return fmt.Errorf("delete drop: %w", err)
 		}
 		return nil
 	})
+}
+
+// softDelete also releases the uploads of target, which no queued completion needs.
+func softDelete(tx *gorm.DB, target model.Drop, now time.Time) error {
+	err := tx.Model(&target).Updates(map[string]any{
+		"deleted_at": now, "deactivated_at": cmp.Or(target.DeactivatedAt, &now), "asset_key": nil, "overlay_key": nil,
+	}).Error
+	if err != nil {
+		return fmt.Errorf("mark drop as deleted: %w", err)
+	}
+	return replaceQuestions(tx, target.ID, nil)
 }
 
 // changeDrop is changeDrops for one existing drop.

@@ -16,10 +16,6 @@ import (
 	"perambo.app/server/internal/model"
 )
 
-func deleteDrop(parent *apitest.Campaign, target api.Drop) {
-	parent.Organizer.Delete("/organizer/drops/" + target.ID.String()).RequireStatus(http.StatusNoContent)
-}
-
 // importDrops adds dropCount drops of one kind, as an import does.
 func importDrops(server *apitest.Server, parent *apitest.Campaign, kind model.DropKind, dropCount int) error {
 	row := model.Drop{Kind: kind, Title: "Gate", Lat: apitest.Center.Lat, Lng: apitest.Center.Lng, RadiusM: 40, Coins: 10}
@@ -101,7 +97,7 @@ func TestDeleteRemovesADropWithoutCompletions(t *testing.T) {
 	t.Parallel()
 	live := apitest.NewServer(t).NewLiveCampaign()
 
-	deleteDrop(live, live.Drop)
+	live.DeleteDrop(live.Drop)
 
 	assert.Empty(t, live.ListDrops())
 }
@@ -112,7 +108,7 @@ func TestDeleteDeactivatesACompletedDropAndKeepsItsCoins(t *testing.T) {
 	player := live.NewPlayer()
 	player.Complete(live.Drop).RequireStatus(http.StatusCreated)
 
-	deleteDrop(live, live.Drop)
+	live.DeleteDrop(live.Drop)
 
 	actual := live.ListDrops()[0]
 	assert.False(t, actual.Active)
@@ -134,7 +130,7 @@ func TestCampaignTotalsCoverActiveDropsAndNoMomentCoins(t *testing.T) {
 	live := server.NewLiveCampaign()
 	live.AddDrop(apitest.Object{"kind": "moment"})
 	live.AddDrop(apitest.Object{"active": false})
-	deleteDrop(live, live.AddDrop())
+	live.DeleteDrop(live.AddDrop())
 	require.NoError(t, importDrops(server, live, model.DropShowcase, 2))
 
 	actual := live.NewPlayer().GetMembership().Campaign

@@ -4,6 +4,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 )
 
 // DropKind decides how a drop is played.
@@ -17,10 +18,16 @@ const (
 	DropMoment      DropKind = "moment"
 )
 
+// IsQueueable reports whether a phone may complete the kind offline and send the completion later.
+func (k DropKind) IsQueueable() bool {
+	return k == DropCollectible || k == DropShowcase
+}
+
 // DefaultDropRadiusM applies to a drop created without a radius.
 const DefaultDropRadiusM = 40
 
 // Drop is a position where a player earns coins once. It is active while DeactivatedAt is nil.
+// GORM leaves a deleted drop out of every query except raw SQL.
 type Drop struct {
 	ID             uuid.UUID
 	CampaignID     uuid.UUID
@@ -34,6 +41,7 @@ type Drop struct {
 	AssetKey       *string
 	OverlayKey     *string
 	DeactivatedAt  *time.Time
+	DeletedAt      gorm.DeletedAt
 	CreatedAt      time.Time
 }
 

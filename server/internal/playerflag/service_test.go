@@ -180,3 +180,14 @@ func TestScanWaitsForTheStartBeforeInviteesCountAsIdle(t *testing.T) {
 	assert.Empty(t, hunt.scanAfter(25*time.Hour))
 	assert.Len(t, hunt.scanAfter(2*time.Hour), 1)
 }
+
+func TestOverviewDoesNotCountTheFlagOfADeletedAccount(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.travel(1500, time.Second)
+	require.Len(t, f.scanAfter(time.Minute), 1)
+
+	f.player.Delete("/me").RequireStatus(http.StatusNoContent)
+
+	assert.Zero(t, apitest.Decode[api.Overview](f.Organizer.Get(f.GetOrganizerPath("/overview")), http.StatusOK).FlaggedPlayerCount)
+}

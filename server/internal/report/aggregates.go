@@ -18,7 +18,7 @@ func (o *Overview) loadPlayers(tx *gorm.DB) error {
 			(SELECT count(*) FROM memberships WHERE campaign_id = @id) AS player_count,
 			(SELECT count(*) FROM referrals WHERE campaign_id = @id AND status = 'joined') AS invited_player_count,
 			(SELECT count(DISTINCT membership_id) FROM player_flags JOIN memberships ON memberships.id = membership_id
-			 WHERE campaign_id = @id AND dismissed_at IS NULL) AS flagged_player_count`
+			 WHERE campaign_id = @id AND dismissed_at IS NULL AND user_id IS NOT NULL) AS flagged_player_count`
 	return tx.Raw(query, sql.Named("id", o.Campaign.ID)).Scan(&o.PlayerTotals).Error
 }
 
@@ -69,9 +69,14 @@ func (o *Overview) loadCompletions(tx *gorm.DB) error {
 	return o.loadDrops(tx, countsByDrop)
 }
 
-// loadDrops lists the most found drops first. It omits the demo's, which exist once per player.
+// loadDrops lists the most found drops first. It omits the demo's, which exist once per player,
+// and a deleted drop unless it has paid a queued completion.
 func (o *Overview) loadDrops(tx *gorm.DB, countsByDrop map[uuid.UUID]int) error {
-	const query = `SELECT id AS drop_id, title, kind FROM drops WHERE campaign_id = ? AND assigned_user_id IS NULL ORDER BY title, id`
+	const query = `
+		SELECT id AS drop_id, title, kind FROM drops
+		WHERE campaign_id = ? AND assigned_user_id IS NULL
+			AND (deleted_at IS NULL OR EXISTS (SELECT FROM completions WHERE drop_id = drops.id))
+		ORDER BY title, id`
 	if err := tx.Raw(query, o.Campaign.ID).Scan(&o.CompletionsByDrop).Error; err != nil {
 		return err
 	}

@@ -33,7 +33,8 @@ type Overview struct {
 	GeneratedAt       time.Time
 }
 
-// PlayerTotals counts memberships, including those of deleted accounts.
+// PlayerTotals counts memberships. Only FlaggedPlayerCount leaves out deleted accounts, as the list
+// of flags does.
 type PlayerTotals struct {
 	PlayerCount        int
 	InvitedPlayerCount int

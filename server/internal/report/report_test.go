@@ -60,6 +60,21 @@ func TestOverviewTotalsEqualTheLedgerOfItsOwnCampaign(t *testing.T) {
 		[]int{actual.PlayerCount, actual.InvitedPlayerCount, actual.CompletionCount, actual.ClaimCount, actual.FulfilmentCount})
 }
 
+func TestOverviewListsADeletedDropOnlyIfItPaidAQueuedCompletion(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	campaign := server.NewLiveCampaign()
+	player, completedAt := campaign.NewPlayer(), server.Clock.Now()
+	server.Clock.Advance(time.Minute)
+	campaign.DeleteDrop(campaign.AddDrop())
+	campaign.DeleteDrop(campaign.Drop)
+
+	player.Complete(campaign.Drop, apitest.Object{"source": "queued", "completedAt": completedAt}).RequireStatus(http.StatusCreated)
+
+	expected := []api.DropCount{{DropID: campaign.Drop.ID, Title: campaign.Drop.Title, Kind: campaign.Drop.Kind, Count: 1}}
+	assert.Equal(t, expected, getOverview(campaign).CompletionsByDrop)
+}
+
 func TestOverviewKeepsThePlayOfADeletedAccount(t *testing.T) {
 	t.Parallel()
 	campaign := apitest.NewServer(t).NewLiveCampaign()
