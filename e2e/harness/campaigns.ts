@@ -1,5 +1,6 @@
 import { DEFAULT_POSITION } from '../../dev/fakes/deviceState';
 import { offsetPosition } from '../../dev/offsetPosition';
+import { DAY_MS } from '../../src/libs/units';
 import {
   createUniqueId,
   createUser,
@@ -9,7 +10,6 @@ import {
   type TestUser,
 } from './api';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const DROP_SPACING_M = 150;
 const DROP_COLUMN_COUNT = 3;
 

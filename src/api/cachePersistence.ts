@@ -4,13 +4,14 @@ import type {
   PersistedClient,
   Persister,
 } from '@tanstack/react-query-persist-client';
+import { DAY_MS } from '../libs/units';
 import type { StorageService } from '../services/storage.service';
 import { createChunkedStorage } from './chunkedStorage';
 import { PERSISTED_ROOT } from './queryKeys';
 
 /** Increment when a persisted response changes incompatibly. */
 const FORMAT_VERSION = 1;
-const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+const MAX_AGE_MS = 30 * DAY_MS;
 
 /** Includes queries whose last refetch failed, which the default leaves out. */
 function shouldPersistQuery({ queryKey, state }: Query) {

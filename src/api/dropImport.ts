@@ -1,3 +1,4 @@
+import { BYTES_PER_MEGABYTE } from '../libs/units';
 import type { LocalFile } from '../services/files.service';
 import { useApi } from './ApiContext';
 import { getDuplicateResult } from './errors';
@@ -5,7 +6,7 @@ import { useRefetchOrganizerCampaign } from './organizerCampaigns';
 import type { Schemas } from './types';
 import { useUploadMutation } from './useUploadMutation';
 
-export const MAX_IMPORT_BYTE_COUNT = 5 * 2 ** 20;
+export const MAX_IMPORT_BYTE_COUNT = 5 * BYTES_PER_MEGABYTE;
 
 export interface ImportRequest {
   file: LocalFile;

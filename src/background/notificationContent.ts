@@ -5,10 +5,10 @@ import type {
   NotificationSettings,
   Redemption,
 } from '../api/types';
+import { DAY_MS, HOUR_MS } from '../libs/units';
 import type { PushMessage, Reminder } from '../services/push.service';
 
-const HOUR_MS = 60 * 60 * 1000;
-const EXPIRY_LEAD_TIMES_MS = { day: 24 * HOUR_MS, hour: HOUR_MS };
+const EXPIRY_LEAD_TIMES_MS = { day: DAY_MS, hour: HOUR_MS };
 
 interface NotificationContext {
   t: TFunction<'notifications'>;

@@ -29,7 +29,7 @@ interface ChoiceProps<Value extends string> extends Omit<
   option: ChoiceOption<Value>;
 }
 
-/** One pill-shaped radio button of a `SegmentedControl` or `ChoiceChips`. */
+/** One pill-shaped radio button of a `SegmentedControl`. */
 export function Choice<Value extends string>({
   option,
   value,

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import type { DropKind } from '../api/types';
 import {
   applyOpacity,
   dropKindColors,
@@ -7,9 +8,7 @@ import {
 } from '../libs/theme';
 import { Icon, type IconName } from './Icon';
 
-type DropKind = keyof typeof dropKindColors;
-
-export const dropKindIcons: Record<DropKind, IconName> = {
+const dropKindIcons: Record<DropKind, IconName> = {
   collectible: 'diamond',
   quiz: 'help',
   showcase: 'cube',

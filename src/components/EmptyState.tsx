@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../libs/theme';
 import { Button, type ButtonProps } from './Button';
 import { Illustration, type IllustrationName } from './Illustration';
@@ -11,7 +11,6 @@ interface EmptyStateProps {
   message?: string;
   action?: ButtonProps;
   secondaryAction?: ButtonProps;
-  style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
@@ -22,11 +21,10 @@ export function EmptyState({
   message,
   action,
   secondaryAction,
-  style,
   children,
 }: EmptyStateProps) {
   return (
-    <View style={[styles.container, style]}>
+    <View style={styles.container}>
       <Illustration name={illustration} />
       <MessageBlock title={title} message={message} />
       {children}

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, useTheme } from '../libs/theme';
-import { useServices } from '../services/ServicesContext';
 import { Card } from './Card';
 import { IconButton } from './IconButton';
 import { QrCode } from './QrCode';
 import { Text } from './Text';
-import { useToast } from './Toast';
+import { useCopyText } from './useCopyText';
 
 const MAX_SHORT_CODE_LENGTH = 10;
 
@@ -22,13 +21,7 @@ interface LinkCardProps {
 export function LinkCard({ url, qrLabel, code, hint }: LinkCardProps) {
   const { t } = useTranslation('invite');
   const { colors } = useTheme();
-  const { clipboard } = useServices();
-  const { showToast } = useToast();
-
-  function copyLink() {
-    clipboard.copyText(url);
-    showToast(t('linkCopied'));
-  }
+  const copyText = useCopyText();
 
   return (
     <Card style={styles.card}>
@@ -57,7 +50,7 @@ export function LinkCard({ url, qrLabel, code, hint }: LinkCardProps) {
         <IconButton
           icon="copy-outline"
           label={t('copyLink')}
-          onPress={copyLink}
+          onPress={() => copyText(url, t('linkCopied'))}
         />
       </View>
     </Card>

@@ -7,8 +7,7 @@ import { Touchable } from './Touchable';
 import { useInputFrameStyle } from './useInputFrameStyle';
 
 interface PickerFieldProps extends FieldProps {
-  value?: string;
-  placeholder?: string;
+  value: string;
   icon?: IconName;
   disabled?: boolean;
   onPress: () => void;
@@ -17,29 +16,24 @@ interface PickerFieldProps extends FieldProps {
 /** A field that shows its value as text and opens a picker when pressed. */
 export function PickerField({
   value,
-  placeholder,
   icon,
   disabled,
   onPress,
   ...fieldProps
 }: PickerFieldProps) {
   const frameStyle = useInputFrameStyle(Boolean(fieldProps.error));
-  const text = value || placeholder;
 
   return (
     <Field {...fieldProps}>
       <Touchable
-        aria-label={text ? `${fieldProps.label}: ${text}` : fieldProps.label}
+        aria-label={`${fieldProps.label}: ${value}`}
         disabled={disabled}
         onPress={() => onPress()}
         style={frameStyle}
       >
         {icon && <Icon name={icon} size={20} color="textSecondary" />}
-        <Text
-          color={value && !disabled ? 'text' : 'textSecondary'}
-          style={styles.value}
-        >
-          {text}
+        <Text color={disabled ? 'textSecondary' : 'text'} style={styles.value}>
+          {value}
         </Text>
         {!disabled && (
           <Icon name="chevron-down" size={18} color="textSecondary" />

@@ -3,9 +3,8 @@ import {
   type DocumentRequest,
 } from '../api/campaignDocuments';
 import type { Campaign } from '../api/types';
-import { useErrorMessages } from '../api/useErrorMessages';
 import { Button, type ButtonProps } from './Button';
-import { useToast } from './Toast';
+import { useErrorToast } from './useErrorToast';
 
 interface ShareDocumentButtonProps extends Omit<ButtonProps, 'onPress'> {
   campaign: Campaign;
@@ -18,8 +17,7 @@ export function ShareDocumentButton({
   document,
   ...props
 }: ShareDocumentButtonProps) {
-  const { showToast } = useToast();
-  const { getErrorMessage } = useErrorMessages();
+  const showErrorToast = useErrorToast();
   const { mutate, isPending } = useShareDocumentMutation(campaign);
   return (
     <Button
@@ -28,7 +26,7 @@ export function ShareDocumentButton({
       loading={isPending}
       onPress={() =>
         mutate(document, {
-          onError: error => showToast(getErrorMessage(error), 'danger'),
+          onError: showErrorToast,
         })
       }
     />

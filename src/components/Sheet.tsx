@@ -14,8 +14,6 @@ interface SheetProps {
   onClose: () => void;
   /** Stays pinned below the scrolling content. */
   footer?: ReactNode;
-  /** Pass `false` when the content is a virtualized list. */
-  scroll?: boolean;
   children: ReactNode;
 }
 
@@ -25,7 +23,6 @@ export function Sheet({
   title,
   onClose,
   footer,
-  scroll = true,
   children,
 }: SheetProps) {
   const { t } = useTranslation();
@@ -66,17 +63,13 @@ export function Sheet({
             onPress={onClose}
           />
         </View>
-        {scroll ? (
-          <ScrollView
-            bounces={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          children
-        )}
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>
     </ModalFrame>

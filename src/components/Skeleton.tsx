@@ -56,14 +56,12 @@ interface SkeletonListProps {
   count?: number;
   /** Tall items are drawn as picture cards, short ones as rows with a thumbnail. */
   itemHeight?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Placeholder cards for a loading list, which screen readers announce as "Loading". */
 export function SkeletonList({
   count = 3,
   itemHeight = 80,
-  style,
 }: SkeletonListProps) {
   const { t } = useTranslation();
   const hasPicture = itemHeight >= PICTURE_CARD_MIN_HEIGHT;
@@ -74,7 +72,7 @@ export function SkeletonList({
       role="progressbar"
       aria-label={t('loading')}
       aria-busy
-      style={[styles.list, style]}
+      style={styles.list}
     >
       {Array.from({ length: count }, (_, index) => (
         <Card

@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 
 const THUMB_TRAVEL = 20;
 
-export interface SwitchRowProps extends Pick<
+interface SwitchRowProps extends Pick<
   ListRowProps,
   'title' | 'subtitle' | 'icon' | 'disabled'
 > {

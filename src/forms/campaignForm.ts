@@ -4,12 +4,12 @@ import { limits } from '../api/limits.gen';
 import type { Campaign, Schemas, User } from '../api/types';
 import { getCampaignArea } from '../libs/geo/campaignArea';
 import type { Coordinates } from '../libs/geo/coordinates';
+import { DAY_MS, HOUR_MS } from '../libs/units';
 import { getApplicationValues } from './applicationForm';
 import type { FieldRules } from './fieldRules';
 import { formatDecimalInput } from './numberInput';
 
-const HOUR_MS = 3_600_000;
-const DEFAULT_DURATION_MS = 7 * 24 * HOUR_MS;
+const DEFAULT_DURATION_MS = 7 * DAY_MS;
 const DEFAULT_RADIUS_KM = 1;
 
 export interface CampaignValues {

@@ -5,12 +5,13 @@ import { useUploadMediaMutation } from '../../api/media';
 import type { Media } from '../../api/types';
 import { useErrorMessages } from '../../api/useErrorMessages';
 import { useFormat } from '../../libs/format';
+import { BYTES_PER_MEGABYTE } from '../../libs/units';
 import type { PickedFile } from '../../services/pickers.service';
 import { useServices } from '../../services/ServicesContext';
 import { useAsyncAction } from '../useAsyncAction';
 import { useEditorContext } from './EditorContext';
 
-export const MAX_UPLOAD_BYTE_COUNT = 30 * 2 ** 20;
+export const MAX_UPLOAD_BYTE_COUNT = 30 * BYTES_PER_MEGABYTE;
 
 /** Picks a file and uploads it. The form cannot be saved meanwhile. */
 export function useFileUpload(

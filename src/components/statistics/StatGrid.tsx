@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { useFormat } from '../../libs/format';
 import { spacing } from '../../libs/theme';
-import { StatCard } from '../StatCard';
+import { StatCard } from './StatCard';
 
 const ROWS = [
   ['playerCount', 'completionCount'],

@@ -1,8 +1,9 @@
+import {
+  BYTES_PER_KILOBYTE,
+  BYTES_PER_MEGABYTE,
+  METERS_PER_KILOMETER,
+} from '../units';
 import { getNumberFormat } from './intlCache';
-
-const METERS_PER_KILOMETER = 1000;
-const BYTES_PER_KILOBYTE = 2 ** 10;
-const BYTES_PER_MEGABYTE = 2 ** 20;
 
 /** Converts a fraction to a percentage, rounding down so that an unmet goal never reads 100%. */
 export function getWholePercent(fraction: number): number {

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
+import { MINUTE_MS } from '../units';
 
-const MILLISECONDS_PER_MINUTE = 60_000;
 const COMPASS_POINTS = [
   'north',
   'northEast',
@@ -15,10 +15,7 @@ const COMPASS_POINTS = [
 export function createWordFormatters(t: TFunction) {
   /** Formats a time span in its largest whole unit: "2 days", "5 hours" or at least "1 min". */
   function formatDuration(milliseconds: number): string {
-    const minutes = Math.max(
-      1,
-      Math.floor(milliseconds / MILLISECONDS_PER_MINUTE),
-    );
+    const minutes = Math.max(1, Math.floor(milliseconds / MINUTE_MS));
     const hours = Math.floor(minutes / 60);
     const days = Math.floor(hours / 24);
     if (days > 0) {

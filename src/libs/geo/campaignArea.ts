@@ -1,6 +1,5 @@
 import type { Campaign } from '../../api/types';
-
-export const METERS_PER_KILOMETER = 1000;
+import { METERS_PER_KILOMETER } from '../units';
 
 export function getCampaignArea({ centerLat, centerLng, radiusKm }: Campaign) {
   return {

@@ -1,6 +1,6 @@
 import { TZDate } from '@date-fns/tz';
+import { HOUR_MS } from '../units';
 
-const HOUR_MS = 60 * 60 * 1000;
 const MIN_HOUR_COUNT = 12;
 
 export interface HourlyCount {

@@ -2,12 +2,11 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
+import { limits } from '../../api/limits.gen';
 import { useErrorMessages } from '../../api/useErrorMessages';
 import { useUpdateUserMutation } from '../../api/user';
 import { Button, Sheet, TextField } from '../../components';
 import { useCurrentUser } from '../../stores/StoresContext';
-
-const MAX_NAME_LENGTH = 80;
 
 const formSchema = v.object({
   displayName: v.pipe(v.string(), v.trim(), v.nonEmpty()),
@@ -55,7 +54,7 @@ export function NameSheet({ visible, onClose }: NameSheetProps) {
         autoCapitalize="words"
         autoFocus
         enterKeyHint="done"
-        maxLength={MAX_NAME_LENGTH}
+        maxLength={limits.Title.maxLength}
         value={field.value}
         error={
           fieldState.invalid ? t('name.required') : (saveError ?? undefined)

@@ -1,22 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useExportAccountMutation } from '../../api/account';
-import { useErrorMessages } from '../../api/useErrorMessages';
-import { ListGroup, ListRow, useToast } from '../../components';
-import { useOpenLegalPage } from '../../components/useOpenLegalPage';
+import {
+  ListGroup,
+  ListRow,
+  useErrorToast,
+  useOpenLegalPage,
+} from '../../components';
 import { useTheme } from '../../libs/theme';
 
 export function PrivacyGroup() {
   const { t } = useTranslation('account');
   const { colors } = useTheme();
-  const { showToast } = useToast();
-  const { getErrorMessage } = useErrorMessages();
+  const showErrorToast = useErrorToast();
   const openLegalPage = useOpenLegalPage();
   const { mutate, isPending } = useExportAccountMutation();
 
   function exportAccount() {
     mutate(undefined, {
-      onError: error => showToast(getErrorMessage(error), 'danger'),
+      onError: showErrorToast,
     });
   }
 

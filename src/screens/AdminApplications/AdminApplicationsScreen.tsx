@@ -1,8 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOrganizerApplicationsQuery } from '../../api/organizerApplications';
-import { EmptyState, Header, Screen, SectionTabs } from '../../components';
-import { PagedList } from '../../components/PagedList';
+import {
+  EmptyState,
+  Header,
+  PagedList,
+  Screen,
+  SectionTabs,
+} from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { ApplicationCard } from './ApplicationCard';
 

@@ -7,6 +7,7 @@ import {
   type OrganizerApplication,
 } from '../../api/organizerApplications';
 import {
+  ActionDialog,
   Avatar,
   Button,
   Card,
@@ -14,7 +15,6 @@ import {
   Text,
   useToast,
 } from '../../components';
-import { ActionDialog } from '../../components/ActionDialog';
 import { useFormat } from '../../libs/format';
 import { spacing } from '../../libs/theme';
 

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useOverviewQuery } from '../../api/overview';
 import type { Schemas } from '../../api/types';
-import { Header, Screen } from '../../components';
-import { QueryState } from '../../components/QueryState';
-import { ScreenList } from '../../components/ScreenList';
+import { Header, QueryState, Screen, ScreenList } from '../../components';
 import { DropCountRow } from '../../components/statistics/DropCountRow';
 import { QuestionCard } from '../../components/statistics/QuestionCard';
 import { RewardCountCard } from '../../components/statistics/RewardCountCard';

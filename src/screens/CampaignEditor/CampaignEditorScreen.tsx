@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSaveCampaignMutation } from '../../api/organizerCampaigns';
 import type { Campaign } from '../../api/types';
-import { SectionTabs, StepIndicator } from '../../components';
+import { ScreenIntro, SectionTabs, StepIndicator } from '../../components';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useEditor } from '../../components/form/useEditor';
-import { ScreenIntro } from '../../components/ScreenIntro';
 import {
   createCampaignSchema,
   getCampaignValues,

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   CampaignCover,
+  CampaignPhaseBadge,
   Icon,
   IconButton,
   Screen,
   Text,
 } from '../../components';
-import { CampaignPhaseBadge } from '../../components/CampaignPhaseBadge';
 import { radii, spacing, useTheme } from '../../libs/theme';
 import { CampaignFacts } from './CampaignFacts';
 import { JoinActions } from './JoinActions';

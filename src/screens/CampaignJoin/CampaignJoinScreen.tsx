@@ -5,11 +5,11 @@ import { useMembershipsQuery } from '../../api/memberships';
 import {
   EmptyState,
   Header,
+  QueryState,
   Screen,
   Skeleton,
   SkeletonList,
 } from '../../components';
-import { QueryState } from '../../components/QueryState';
 import type { ScreenProps } from '../../navigation/types';
 import { CampaignDetails } from './CampaignDetails';
 

@@ -7,11 +7,11 @@ import { useRewardsQuery } from '../../api/rewards';
 import {
   EmptyState,
   Header,
+  QueryState,
   Screen,
   Skeleton,
   SkeletonList,
 } from '../../components';
-import { QueryState } from '../../components/QueryState';
 import { radii } from '../../libs/theme';
 import type { ScreenProps } from '../../navigation/types';
 import { usePreferences } from '../../stores/StoresContext';

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useMoveDemoMutation } from '../../api/moveDemo';
-import { useErrorMessages } from '../../api/useErrorMessages';
-import { Banner, useToast, type IconName } from '../../components';
+import { Banner, useErrorToast, type IconName } from '../../components';
 import { useFormat } from '../../libs/format';
 import type { Coordinates } from '../../libs/geo/coordinates';
 import { computeDistanceM } from '../../libs/geo/distance';
@@ -69,14 +68,13 @@ function FarNotice({
 }: HuntNoticeProps & { position: Coordinates; distanceM: number }) {
   const { t } = useTranslation('map');
   const { formatDistance } = useFormat();
-  const { showToast } = useToast();
-  const { getErrorMessage } = useErrorMessages();
+  const showErrorToast = useErrorToast();
   const moveDemo = useMoveDemoMutation(campaign.id);
 
   function handleMoveDemo() {
     if (!moveDemo.isPending) {
       moveDemo.mutate(position, {
-        onError: error => showToast(getErrorMessage(error), 'danger'),
+        onError: showErrorToast,
       });
     }
   }

@@ -3,8 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { isRetryableError } from '../../api/errors';
 import { useVerifyEmailMutation } from '../../api/signIn';
 import { useErrorMessages } from '../../api/useErrorMessages';
-import { Button, CodeField, Header, Screen } from '../../components';
-import { ScreenIntro } from '../../components/ScreenIntro';
+import {
+  Button,
+  CodeField,
+  Header,
+  Screen,
+  ScreenIntro,
+} from '../../components';
 import { CODE_LENGTH } from '../../libs/format';
 import type { ScreenProps } from '../../navigation/types';
 import { ResendButton } from './ResendButton';

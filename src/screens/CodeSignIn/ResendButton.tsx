@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRequestSignInEmailMutation } from '../../api/signIn';
-import { useErrorMessages } from '../../api/useErrorMessages';
-import { Button, useToast } from '../../components';
+import { Button, useErrorToast, useToast } from '../../components';
 
 const COOLDOWN_MS = 30_000;
 
@@ -14,7 +13,7 @@ interface ResendButtonProps {
 /** Waits between emails, because each one replaces the code that may be on its way. */
 export function ResendButton({ email, onResent }: ResendButtonProps) {
   const { t } = useTranslation('welcome');
-  const { getErrorMessage } = useErrorMessages();
+  const showErrorToast = useErrorToast();
   const { showToast } = useToast();
   const requestEmail = useRequestSignInEmailMutation();
   const [sentAt, setSentAt] = useState(Date.now);
@@ -37,7 +36,7 @@ export function ResendButton({ email, onResent }: ResendButtonProps) {
         showToast(t('code.resent'));
         onResent();
       },
-      onError: error => showToast(getErrorMessage(error), 'danger'),
+      onError: showErrorToast,
     });
   }
 

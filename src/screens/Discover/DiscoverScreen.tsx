@@ -5,19 +5,19 @@ import {
   Button,
   EmptyState,
   Header,
+  QueryState,
   Screen,
+  ScreenList,
   SectionTitle,
   SkeletonList,
 } from '../../components';
-import { QueryState } from '../../components/QueryState';
-import { ScreenList } from '../../components/ScreenList';
-import { StaffDeskCard } from '../../components/StaffDeskCard';
 import { getCampaignPhase } from '../../libs/rules/campaignPhase';
 import { sortMemberships } from '../../libs/rules/membershipOrder';
 import { spacing } from '../../libs/theme';
 import type { TabScreenProps } from '../../navigation/types';
 import { useServerTime } from '../../stores/useServerTime';
 import { HuntCard } from './HuntCard';
+import { StaffDeskCard } from './StaffDeskCard';
 
 const DEMO_SLUG = 'demo';
 

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import type { Membership } from '../../api/types';
 import {
   CampaignCover,
+  CampaignPhaseBadge,
   Card,
   CoinAmount,
+  PendingCoinsNote,
   ProgressBar,
   Text,
 } from '../../components';
-import { CampaignPhaseBadge } from '../../components/CampaignPhaseBadge';
-import { PendingCoinsNote } from '../../components/PendingCoinsNote';
 import { spacing } from '../../libs/theme';
 
 interface HuntCardProps {

@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, InfoRow, ListGroup, ListRow, Text } from '../../components';
-import { ScreenIntro } from '../../components/ScreenIntro';
+import {
+  Card,
+  InfoRow,
+  ListGroup,
+  ListRow,
+  ScreenIntro,
+  Text,
+} from '../../components';
 import { useFormat } from '../../libs/format';
 import { spacing } from '../../libs/theme';
 

@@ -8,9 +8,14 @@ import {
 import { isRetryableError } from '../../api/errors';
 import { useOrganizerCampaignQuery } from '../../api/organizerCampaigns';
 import { useErrorMessages } from '../../api/useErrorMessages';
-import { Banner, Button, EmptyState, Screen } from '../../components';
-import { QueryState } from '../../components/QueryState';
-import { useAsyncAction } from '../../components/useAsyncAction';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  QueryState,
+  Screen,
+  useAsyncAction,
+} from '../../components';
 import { ImportPreview } from './ImportPreview';
 import { partitionRows, type ImportRow } from './importRows';
 

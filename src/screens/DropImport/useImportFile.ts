@@ -7,7 +7,7 @@ import {
 import { hasErrorCode, RequestAbortedError } from '../../api/errors';
 import { createIdempotencyKey } from '../../api/idempotencyKey';
 import { useErrorMessages } from '../../api/useErrorMessages';
-import { useAsyncAction } from '../../components/useAsyncAction';
+import { useAsyncAction } from '../../components';
 import { useFormat } from '../../libs/format';
 import { useServices } from '../../services/ServicesContext';
 

@@ -3,18 +3,25 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { hasErrorCode, isRetryableError } from '../../api/errors';
+import { limits } from '../../api/limits.gen';
 import { useRequestSignInEmailMutation } from '../../api/signIn';
 import { useErrorMessages } from '../../api/useErrorMessages';
-import { Banner, Button, Header, Screen, TextField } from '../../components';
-import { ScreenIntro } from '../../components/ScreenIntro';
+import {
+  Banner,
+  Button,
+  Header,
+  Screen,
+  ScreenIntro,
+  TextField,
+} from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 
-/** Catches slips only; the server decides which addresses are valid. */
+/** Catches typing errors only; the server decides which addresses are valid. */
 const formSchema = v.object({
   email: v.pipe(
     v.string(),
     v.trim(),
-    v.maxLength(254),
+    v.maxLength(limits.EmailAddress.maxLength),
     v.regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/),
   ),
 });

@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useResolveFlagMutation } from '../../api/playerFlags';
 import type { Schemas } from '../../api/types';
-import { useErrorMessages } from '../../api/useErrorMessages';
 import {
+  ActionDialog,
   Avatar,
   Badge,
   Banner,
   Button,
   Card,
   Text,
+  useErrorToast,
   useToast,
 } from '../../components';
-import { ActionDialog } from '../../components/ActionDialog';
 import { useFormat } from '../../libs/format';
 import { spacing } from '../../libs/theme';
 import { useFlagEvidence } from './useFlagEvidence';
@@ -32,7 +32,7 @@ export function FlagCard({ campaignId, flag }: FlagCardProps) {
   const { t } = useTranslation(['matchday', 'common']);
   const { formatDateTime } = useFormat();
   const { showToast } = useToast();
-  const { getErrorMessage } = useErrorMessages();
+  const showErrorToast = useErrorToast();
   const { mutateAsync, isPending } = useResolveFlagMutation(
     campaignId,
     flag.id,
@@ -48,7 +48,7 @@ export function FlagCard({ campaignId, flag }: FlagCardProps) {
   function dismissFlag() {
     mutateAsync('dismiss').then(
       () => showToast(t('flags.dismissed'), 'success'),
-      error => showToast(getErrorMessage(error), 'danger'),
+      showErrorToast,
     );
   }
 

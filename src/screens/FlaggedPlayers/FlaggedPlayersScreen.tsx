@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { usePlayerFlagsQuery } from '../../api/playerFlags';
-import { EmptyState, Header, Screen, Text } from '../../components';
-import { PagedList } from '../../components/PagedList';
+import { EmptyState, Header, PagedList, Screen, Text } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { FlagCard } from './FlagCard';
 

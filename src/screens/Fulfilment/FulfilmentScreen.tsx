@@ -1,8 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Button, EmptyState, Header, Screen, Text } from '../../components';
-import { QrScannerView } from '../../components/QrScannerView';
+import {
+  Button,
+  EmptyState,
+  Header,
+  QrScannerView,
+  Screen,
+  Text,
+} from '../../components';
 import { radii, spacing, useTheme } from '../../libs/theme';
 import type { ScreenProps } from '../../navigation/types';
 import { isUndecided } from './deskResult';

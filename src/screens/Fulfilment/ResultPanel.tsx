@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Banner, Card } from '../../components';
-import { PrizeSummary } from '../../components/PrizeSummary';
+import { Banner, Card, PrizeSummary } from '../../components';
 import { spacing } from '../../libs/theme';
 import type { DeskResult } from './deskResult';
 import { ResultCard } from './ResultCard';

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useUndoFulfilmentMutation } from '../../api/fulfilment';
 import type { Redemption } from '../../api/types';
-import { useErrorMessages } from '../../api/useErrorMessages';
-import { Button, useToast } from '../../components';
+import { Button, useErrorToast } from '../../components';
 import { useCurrentUser } from '../../stores/StoresContext';
 import { useServerTime } from '../../stores/useServerTime';
 
@@ -19,8 +18,7 @@ interface UndoButtonProps {
 /** Offered only for the user's own handover: undoing another desk's would give the prize twice. */
 export function UndoButton({ redemption, onUndone }: UndoButtonProps) {
   const { t } = useTranslation('matchday');
-  const { showToast } = useToast();
-  const { getErrorMessage } = useErrorMessages();
+  const showErrorToast = useErrorToast();
   const { mutate, isPending } = useUndoFulfilmentMutation();
   const user = useCurrentUser();
   const now = useServerTime(1000);
@@ -47,7 +45,7 @@ export function UndoButton({ redemption, onUndone }: UndoButtonProps) {
       onPress={() =>
         mutate(code, {
           onSuccess: () => onUndone(redemption),
-          onError: error => showToast(getErrorMessage(error), 'danger'),
+          onError: showErrorToast,
         })
       }
     />

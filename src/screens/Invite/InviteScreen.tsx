@@ -2,20 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMembershipQuery } from '../../api/memberships';
 import { REFERRAL_COINS, useReferralQuery } from '../../api/referrals';
-import { useErrorMessages } from '../../api/useErrorMessages';
 import {
   Button,
   CoinAmount,
   Header,
+  LinkCard,
   ListGroup,
   ListRow,
+  QueryState,
   Screen,
   Skeleton,
   Text,
-  useToast,
+  useErrorToast,
 } from '../../components';
-import { LinkCard } from '../../components/LinkCard';
-import { QueryState } from '../../components/QueryState';
 import { formatCode } from '../../libs/format';
 import { radii, spacing } from '../../libs/theme';
 import type { ScreenProps } from '../../navigation/types';
@@ -25,8 +24,7 @@ export function InviteScreen({ route, navigation }: ScreenProps<'Invite'>) {
   const { campaignId } = route.params;
   const { t } = useTranslation(['invite', 'common']);
   const { share } = useServices();
-  const { showToast } = useToast();
-  const { getErrorMessage } = useErrorMessages();
+  const showErrorToast = useErrorToast();
   const referralQuery = useReferralQuery(campaignId);
   const { data: membership, refetch } = useMembershipQuery(campaignId);
   const campaign = membership?.campaign.name ?? t('common:appName');
@@ -34,9 +32,7 @@ export function InviteScreen({ route, navigation }: ScreenProps<'Invite'>) {
   const url = referralQuery.data?.url;
 
   function shareInvitation() {
-    share
-      .shareText(t('shareMessage', { campaign, url }))
-      .catch(error => showToast(getErrorMessage(error), 'danger'));
+    share.shareText(t('shareMessage', { campaign, url })).catch(showErrorToast);
   }
 
   return (

@@ -6,8 +6,7 @@ import {
   useDeleteCampaignMutation,
 } from '../../api/organizerCampaigns';
 import type { Campaign } from '../../api/types';
-import { ListGroup, ListRow, useToast } from '../../components';
-import { ActionDialog } from '../../components/ActionDialog';
+import { ActionDialog, ListGroup, ListRow, useToast } from '../../components';
 
 type Action = 'duplicate' | 'end' | 'delete';
 

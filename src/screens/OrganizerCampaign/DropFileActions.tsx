@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOrganizerDropsQuery } from '../../api/organizerDrops';
 import type { Campaign } from '../../api/types';
-import { Button } from '../../components';
-import { ShareDocumentButton } from '../../components/ShareDocumentButton';
+import { Button, ShareDocumentButton } from '../../components';
 import { spacing } from '../../libs/theme';
 
 export function DropFileActions({ campaign }: { campaign: Campaign }) {

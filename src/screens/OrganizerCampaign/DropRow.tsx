@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSetDropActiveMutation } from '../../api/organizerDrops';
 import type { Drop } from '../../api/types';
-import { useErrorMessages } from '../../api/useErrorMessages';
 import {
   Badge,
   Card,
@@ -11,14 +10,13 @@ import {
   IconButton,
   Text,
   Touchable,
-  useToast,
+  useErrorToast,
 } from '../../components';
 import { spacing } from '../../libs/theme';
 
 function PauseButton({ drop }: { drop: Drop }) {
   const { t } = useTranslation('organizer');
-  const { showToast } = useToast();
-  const { getErrorMessage } = useErrorMessages();
+  const showErrorToast = useErrorToast();
   const { mutate, isPending } = useSetDropActiveMutation(drop);
 
   return (
@@ -31,7 +29,7 @@ function PauseButton({ drop }: { drop: Drop }) {
       disabled={isPending}
       onPress={() =>
         mutate(!drop.active, {
-          onError: error => showToast(getErrorMessage(error), 'danger'),
+          onError: showErrorToast,
         })
       }
       style={styles.pauseButton}

@@ -4,9 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOrganizerDropsQuery } from '../../api/organizerDrops';
 import type { Campaign, Drop } from '../../api/types';
-import { EmptyState, SearchField, Text } from '../../components';
-import { QueryState } from '../../components/QueryState';
-import { ScreenList } from '../../components/ScreenList';
+import {
+  EmptyState,
+  QueryState,
+  ScreenList,
+  SearchField,
+  Text,
+} from '../../components';
 import { filterByText } from '../../libs/search/filterByText';
 import { spacing } from '../../libs/theme';
 import { DropFileActions } from './DropFileActions';

@@ -5,8 +5,13 @@ import {
   useOrganizerCampaignQuery,
   useRefetchOrganizerCampaign,
 } from '../../api/organizerCampaigns';
-import { Header, IconButton, Screen, SectionTabs } from '../../components';
-import { QueryState } from '../../components/QueryState';
+import {
+  Header,
+  IconButton,
+  QueryState,
+  Screen,
+  SectionTabs,
+} from '../../components';
 import { spacing } from '../../libs/theme';
 import type { ScreenProps } from '../../navigation/types';
 import { DropsSection } from './DropsSection';

@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCampaignActionMutation } from '../../api/organizerCampaigns';
 import type { Campaign } from '../../api/types';
-import { Button, useToast } from '../../components';
-import { ActionDialog } from '../../components/ActionDialog';
+import { ActionDialog, Button, useToast } from '../../components';
 import { getPublishRequirements } from '../../libs/rules/publishRequirements';
 import { useServerTime } from '../../stores/useServerTime';
 

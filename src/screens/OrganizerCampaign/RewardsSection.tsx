@@ -7,12 +7,12 @@ import {
   Card,
   CoinAmount,
   EmptyState,
+  QueryState,
   RemoteImage,
   SkeletonList,
+  StockMeter,
   Text,
 } from '../../components';
-import { QueryState } from '../../components/QueryState';
-import { StockMeter } from '../../components/StockMeter';
 import { radii, spacing } from '../../libs/theme';
 
 function RewardRow({ reward, onPress }: { reward: Reward; onPress(): void }) {

@@ -1,22 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { useCreateStaffInvitationMutation, useTeamQuery } from '../../api/team';
 import type { Campaign } from '../../api/types';
-import { useErrorMessages } from '../../api/useErrorMessages';
 import {
   Button,
   EmptyState,
+  QueryState,
   Text,
-  useToast,
+  useErrorToast,
   type ButtonProps,
 } from '../../components';
-import { QueryState } from '../../components/QueryState';
 import { InvitationLink } from './team/InvitationLink';
 import { TeamLists } from './team/TeamLists';
 
 export function TeamSection({ campaign }: { campaign: Campaign }) {
   const { t } = useTranslation('matchday');
-  const { showToast } = useToast();
-  const { getErrorMessage } = useErrorMessages();
+  const showErrorToast = useErrorToast();
   const query = useTeamQuery(campaign.id);
   const {
     mutate,
@@ -32,7 +30,7 @@ export function TeamSection({ campaign }: { campaign: Campaign }) {
     loading: isPending,
     onPress: () =>
       mutate(undefined, {
-        onError: error => showToast(getErrorMessage(error), 'danger'),
+        onError: showErrorToast,
       }),
   };
 

@@ -1,8 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Campaign } from '../../api/types';
-import { CampaignCover, Card, Icon, Text } from '../../components';
-import { CampaignStatusBadge } from '../../components/CampaignStatusBadge';
+import {
+  CampaignCover,
+  CampaignStatusBadge,
+  Card,
+  Icon,
+  Text,
+} from '../../components';
 import { useFormat } from '../../libs/format';
 import { spacing } from '../../libs/theme';
 

@@ -6,10 +6,10 @@ import {
   Button,
   EmptyState,
   Header,
+  PagedList,
   Screen,
   SectionTabs,
 } from '../../components';
-import { PagedList } from '../../components/PagedList';
 import { spacing } from '../../libs/theme';
 import type { TabScreenProps } from '../../navigation/types';
 import { useCurrentUser } from '../../stores/StoresContext';

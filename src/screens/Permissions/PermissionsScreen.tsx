@@ -7,8 +7,8 @@ import {
   ListGroup,
   ListRow,
   Screen,
+  ScreenIntro,
 } from '../../components';
-import { ScreenIntro } from '../../components/ScreenIntro';
 import { useServices } from '../../services/ServicesContext';
 import { usePermission } from '../../services/usePermission';
 import { usePreferences } from '../../stores/StoresContext';

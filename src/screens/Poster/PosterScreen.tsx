@@ -4,14 +4,14 @@ import { useOrganizerCampaignQuery } from '../../api/organizerCampaigns';
 import {
   Header,
   InfoRow,
+  LanguagePicker,
+  LinkCard,
   MessageBlock,
+  QueryState,
   Screen,
+  ShareDocumentButton,
   Skeleton,
 } from '../../components';
-import { LanguagePicker } from '../../components/LanguagePicker';
-import { LinkCard } from '../../components/LinkCard';
-import { QueryState } from '../../components/QueryState';
-import { ShareDocumentButton } from '../../components/ShareDocumentButton';
 import { useLocale } from '../../libs/i18n';
 import { radii } from '../../libs/theme';
 import type { ScreenProps } from '../../navigation/types';

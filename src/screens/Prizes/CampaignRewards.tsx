@@ -5,19 +5,19 @@ import { useRedemptionsQuery } from '../../api/redemptions';
 import { useRewardsQuery } from '../../api/rewards';
 import type { Membership, Reward } from '../../api/types';
 import { useErrorMessages } from '../../api/useErrorMessages';
-import { Banner, CoinAmount, Text } from '../../components';
-import { PendingCoinsNote } from '../../components/PendingCoinsNote';
+import { Banner, CoinAmount, PendingCoinsNote, Text } from '../../components';
 import { useFormat } from '../../libs/format';
 import {
   getClaimDeadline,
   getRewardAvailability,
 } from '../../libs/rules/rewardAvailability';
 import { spacing } from '../../libs/theme';
+import { HOUR_MS } from '../../libs/units';
 import { ClaimSheet } from './ClaimSheet';
 import { RewardCard } from './RewardCard';
 import { RewardGrid, RewardGridSkeleton } from './RewardGrid';
 
-const CLOSING_SOON_MS = 48 * 60 * 60 * 1000;
+const CLOSING_SOON_MS = 48 * HOUR_MS;
 
 interface CampaignRewardsProps {
   membership: Membership;

@@ -7,8 +7,15 @@ import { hasErrorCode, isRetryableError } from '../../api/errors';
 import type { Membership, Reward } from '../../api/types';
 import { useErrorMessages } from '../../api/useErrorMessages';
 import { useIsOnline } from '../../api/useIsOnline';
-import { Banner, Button, Card, Coin, InfoRow, Sheet } from '../../components';
-import { PrizeSummary } from '../../components/PrizeSummary';
+import {
+  Banner,
+  Button,
+  Card,
+  Coin,
+  InfoRow,
+  PrizeSummary,
+  Sheet,
+} from '../../components';
 import { useFormat } from '../../libs/format';
 import { spacing } from '../../libs/theme';
 import { useServices } from '../../services/ServicesContext';

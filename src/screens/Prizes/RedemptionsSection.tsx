@@ -3,11 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRedemptionsQuery } from '../../api/redemptions';
 import type { Redemption } from '../../api/types';
-import { Card, EmptyState, SkeletonList } from '../../components';
-import { PrizeSummary } from '../../components/PrizeSummary';
-import { QueryState } from '../../components/QueryState';
-import { RedemptionOutcome } from '../../components/RedemptionOutcome';
-import { ScreenList } from '../../components/ScreenList';
+import {
+  Card,
+  EmptyState,
+  PrizeSummary,
+  QueryState,
+  RedemptionOutcome,
+  ScreenList,
+  SkeletonList,
+} from '../../components';
 import { getRedemptionStatus } from '../../libs/rules/rewardAvailability';
 import { spacing } from '../../libs/theme';
 import { useServerTime } from '../../stores/useServerTime';

@@ -6,11 +6,10 @@ import {
   useSaveRewardMutation,
 } from '../../api/organizerRewards';
 import type { Reward } from '../../api/types';
-import { Card, Text } from '../../components';
+import { Card, StockMeter, Text } from '../../components';
 import { DeleteButton } from '../../components/form/DeleteButton';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useEditor } from '../../components/form/useEditor';
-import { StockMeter } from '../../components/StockMeter';
 import { useFieldRules } from '../../forms/fieldRules';
 import { createRewardSchema, getRewardValues } from '../../forms/rewardForm';
 import { spacing } from '../../libs/theme';

@@ -1,8 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Banner, Button, Header, Screen } from '../../components';
-import { QrScannerView } from '../../components/QrScannerView';
+import {
+  Banner,
+  Button,
+  Header,
+  QrScannerView,
+  Screen,
+} from '../../components';
 import { radii, spacing } from '../../libs/theme';
 import type { ScreenProps } from '../../navigation/types';
 import { CodeEntrySheet } from './CodeEntrySheet';

@@ -7,15 +7,15 @@ import type { Schemas } from '../../api/types';
 import {
   Header,
   InfoRow,
+  LanguagePicker,
   ListGroup,
   ListRow,
+  QueryState,
   Screen,
   SectionTitle,
   SegmentedControl,
+  ShareDocumentButton,
 } from '../../components';
-import { LanguagePicker } from '../../components/LanguagePicker';
-import { QueryState } from '../../components/QueryState';
-import { ShareDocumentButton } from '../../components/ShareDocumentButton';
 import { StatGrid } from '../../components/statistics/StatGrid';
 import { useFormat } from '../../libs/format';
 import { useLocale } from '../../libs/i18n';

@@ -2,11 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import type { Redemption } from '../../api/types';
-import { Card, IconButton, QrCode, Text, useToast } from '../../components';
-import { PrizeSummary } from '../../components/PrizeSummary';
+import {
+  Card,
+  IconButton,
+  PrizeSummary,
+  QrCode,
+  Text,
+  useCopyText,
+} from '../../components';
 import { formatCode } from '../../libs/format';
 import { radii, spacing, useTheme } from '../../libs/theme';
-import { useServices } from '../../services/ServicesContext';
 import { Stamp } from './Stamp';
 
 const NOTCH_SIZE = 24;
@@ -43,14 +48,8 @@ interface TicketCardProps {
 export function TicketCard({ redemption, status }: TicketCardProps) {
   const { code } = redemption;
   const { t } = useTranslation('prizes');
-  const { clipboard } = useServices();
-  const { showToast } = useToast();
+  const copyText = useCopyText();
   const isPending = status === 'pending';
-
-  function copyCode() {
-    clipboard.copyText(code);
-    showToast(t('ticket.codeCopied'), 'success');
-  }
 
   return (
     <Card padded={false}>
@@ -84,7 +83,7 @@ export function TicketCard({ redemption, status }: TicketCardProps) {
               icon="copy-outline"
               label={t('ticket.copyCode')}
               color="textSecondary"
-              onPress={copyCode}
+              onPress={() => copyText(code, t('ticket.codeCopied'))}
             />
           )}
         </View>

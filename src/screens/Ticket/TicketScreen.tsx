@@ -7,11 +7,11 @@ import {
   EmptyState,
   Header,
   InfoRow,
+  QueryState,
+  RedemptionOutcome,
   Screen,
   Skeleton,
 } from '../../components';
-import { QueryState } from '../../components/QueryState';
-import { RedemptionOutcome } from '../../components/RedemptionOutcome';
 import { getRedemptionStatus } from '../../libs/rules/rewardAvailability';
 import { radii, spacing } from '../../libs/theme';
 import type { ScreenProps } from '../../navigation/types';

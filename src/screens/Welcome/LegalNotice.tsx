@@ -1,7 +1,6 @@
 import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Text } from '../../components';
-import { useOpenLegalPage } from '../../components/useOpenLegalPage';
+import { Text, useOpenLegalPage } from '../../components';
 
 export function LegalNotice() {
   const { t } = useTranslation('welcome');

@@ -1,8 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Banner, Button, Card, Screen } from '../../../components';
-import { CameraPermissionGate } from '../../../components/CameraPermissionGate';
+import {
+  Banner,
+  Button,
+  CameraPermissionGate,
+  Card,
+  Screen,
+} from '../../../components';
 import { spacing } from '../../../libs/theme';
 import type { ModelSource } from '../../../services/ar.service';
 import { DropHeader } from '../DropHeader';

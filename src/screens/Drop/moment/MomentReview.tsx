@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Referral } from '../../../api/types';
-import { Banner, Button, Screen, useToast } from '../../../components';
+import { Banner, Button, Screen, useCopyText } from '../../../components';
 import { radii, spacing, useTheme } from '../../../libs/theme';
 import type { LocalFile } from '../../../services/files.service';
 import { useServices } from '../../../services/ServicesContext';
@@ -34,18 +34,13 @@ export function MomentReview({
 }: MomentReviewProps) {
   const { t } = useTranslation(['drop', 'common']);
   const { colors } = useTheme();
-  const { clipboard, permissions } = useServices();
-  const { showToast } = useToast();
+  const { permissions } = useServices();
+  const copyText = useCopyText();
   const [isPictureLoaded, setIsPictureLoaded] = useState(
     picture === 'postcard',
   );
   const { photoRef, runningAction, isLibraryBlocked, sharePhoto, savePhoto } =
     useMomentActions(props.onShared);
-
-  function copyLink(url: string) {
-    clipboard.copyText(url);
-    showToast(t('moment.linkCopied'));
-  }
 
   const footer = (
     <>
@@ -122,7 +117,7 @@ export function MomentReview({
             icon="link"
             variant="text"
             compact
-            onPress={() => copyLink(referral.url)}
+            onPress={() => copyText(referral.url, t('moment.linkCopied'))}
           />
         )}
       </View>

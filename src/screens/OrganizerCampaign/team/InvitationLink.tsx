@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Campaign } from '../../../api/types';
-import { useErrorMessages } from '../../../api/useErrorMessages';
-import { Button, useToast } from '../../../components';
-import { LinkCard } from '../../../components/LinkCard';
+import { Button, LinkCard, useErrorToast } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
 
 interface InvitationLinkProps {
@@ -13,13 +11,12 @@ interface InvitationLinkProps {
 export function InvitationLink({ campaign, url }: InvitationLinkProps) {
   const { t } = useTranslation('matchday');
   const { share } = useServices();
-  const { showToast } = useToast();
-  const { getErrorMessage } = useErrorMessages();
+  const showErrorToast = useErrorToast();
 
   function shareLink() {
     share
       .shareText(t('team.shareMessage', { name: campaign.name, url }))
-      .catch(error => showToast(getErrorMessage(error), 'danger'));
+      .catch(showErrorToast);
   }
 
   return (

@@ -7,13 +7,13 @@ import {
 } from '../../../api/team';
 import type { Campaign, Schemas } from '../../../api/types';
 import {
+  ActionDialog,
   Avatar,
   IconButton,
   ListGroup,
   ListRow,
   SectionTitle,
 } from '../../../components';
-import { ActionDialog } from '../../../components/ActionDialog';
 import { useFormat } from '../../../libs/format';
 import { spacing } from '../../../libs/theme';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../libs/theme';
-import { Card } from './Card';
-import { Text } from './Text';
+import { spacing } from '../../libs/theme';
+import { Card } from '../Card';
+import { Text } from '../Text';
 
 /** A labelled figure that shares a row equally with its siblings. */
 export function StatCard({ label, value }: { label: string; value: string }) {

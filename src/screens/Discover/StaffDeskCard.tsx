@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { useStaffCampaignsQuery } from '../api/staffCampaigns';
-import { Icon } from './Icon';
-import { ListGroup } from './ListGroup';
-import { ListRow } from './ListRow';
+import { useStaffCampaignsQuery } from '../../api/staffCampaigns';
+import { Icon, ListGroup, ListRow } from '../../components';
 
 /** Opens the prize desk. Only desk staff see it. */
 export function StaffDeskCard({ style }: { style?: StyleProp<ViewStyle> }) {

@@ -1,0 +1,8 @@
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const METERS_PER_KILOMETER = 1000;
+
+export const BYTES_PER_KILOBYTE = 2 ** 10;
+export const BYTES_PER_MEGABYTE = 2 ** 20;
