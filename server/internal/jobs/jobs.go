@@ -22,8 +22,8 @@ const (
 	poolConnectionsPerJob = 4
 )
 
-// Job is periodic work. Run must be idempotent: it runs at start-up and after every Interval on
-// every instance, though never on two at once, and a failure is retried by the next run.
+// Job is periodic work. It runs about once per Interval, however many instances there are, and
+// never on two at once. Run must be idempotent, because a failure is retried by the next run.
 type Job struct {
 	Name     string
 	Interval time.Duration
@@ -89,8 +89,29 @@ func (r *Runner) RunOnce(ctx context.Context, job Job) (err error) {
 	})
 }
 
+// RunIfDue is RunOnce, unless some instance has run job successfully within its Interval.
+func (r *Runner) RunIfDue(ctx context.Context, job Job) error {
+	return r.RunOnce(ctx, Job{Name: job.Name, Run: func(ctx context.Context) error {
+		// NowFunc of db is the injected clock.
+		db, now := r.db.WithContext(ctx), r.db.NowFunc()
+		// A tenth less than Interval admits a timer that fires early relative to the previous run. The
+		// upper bound keeps a clock that was set back from suspending the job.
+		window := job.Interval - job.Interval/10
+		var hasRun bool
+		err := db.Raw("SELECT EXISTS (SELECT FROM job_runs WHERE name = ? AND started_at BETWEEN ? AND ?)",
+			job.Name, now.Add(-window), now.Add(window)).Scan(&hasRun).Error
+		if err != nil || hasRun {
+			return err
+		}
+		if err := job.Run(ctx); err != nil {
+			return err
+		}
+		return db.Exec("INSERT INTO job_runs VALUES (?, ?) ON CONFLICT (name) DO UPDATE SET started_at = excluded.started_at", job.Name, now).Error
+	}})
+}
+
 func (r *Runner) runAndReport(ctx context.Context, job Job) {
-	err := r.RunOnce(ctx, job)
+	err := r.RunIfDue(ctx, job)
 	if ctx.Err() != nil {
 		return
 	}

@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"perambo.app/server/internal/apitest"
 	"perambo.app/server/internal/clock"
 	"perambo.app/server/internal/config"
 	"perambo.app/server/internal/database/databasetest"
@@ -42,6 +43,35 @@ func TestJobIsSkippedWhileAnotherInstanceRunsIt(t *testing.T) {
 	require.NoError(t, first.RunOnce(t.Context(), job))
 
 	assert.Equal(t, 1, runCount)
+}
+
+func TestJobRunsOncePerIntervalAcrossInstances(t *testing.T) {
+	t.Parallel()
+	first := apitest.NewServer(t)
+	second := first.StartInstance()
+	runCount := 0
+	job := jobs.Job{Name: "refund", Interval: time.Minute, Run: func(context.Context) error {
+		runCount++
+		return nil
+	}}
+
+	for range 3 {
+		for _, instance := range []*apitest.Server{first, second} {
+			require.NoError(t, instance.JobRunner.RunIfDue(t.Context(), job))
+			first.Clock.Advance(job.Interval / 2)
+		}
+	}
+
+	assert.Equal(t, 3, runCount)
+}
+
+func TestFailedJobStaysDue(t *testing.T) {
+	t.Parallel()
+	runner := newRunner(t, databasetest.Create(t))
+	job := jobs.Job{Name: "refund", Interval: time.Hour, Run: func(context.Context) error { return errors.New("failed run") }}
+
+	require.Error(t, runner.RunIfDue(t.Context(), job))
+	require.ErrorContains(t, runner.RunIfDue(t.Context(), job), "failed run")
 }
 
 func TestPanicBecomesAnErrorAndReleasesTheLock(t *testing.T) {
