@@ -14,11 +14,6 @@ import (
 	_ "time/tzdata" // Campaigns name IANA time zones, which a minimal container image lacks.
 
 	"github.com/caarlos0/env/v11"
-	"gorm.io/gorm"
-
-	"perambo.app/server/internal/clock"
-	"perambo.app/server/internal/config"
-	"perambo.app/server/internal/database"
 )
 
 // invocation is what a command receives.
@@ -40,6 +35,7 @@ var commands = []command{
 	{name: "serve", summary: "Migrate the database, then serve the API", run: serve},
 	{name: "migrate", summary: "Apply the pending migrations", run: migrate},
 	{name: "admin grant", parameters: []string{"EMAIL"}, summary: "Make a user an admin, creating the user if absent", run: grantAdmin},
+	{name: "admin delete", parameters: []string{"EMAIL"}, summary: "Delete the account of a user who asked for it", run: deleteAccount},
 	{name: "places import", parameters: []string{"FILE"}, summary: "Add the places of a GeoNames dump (.txt or .zip)", run: importPlaces},
 	{name: "ledger verify", summary: "Check every balance and stock count against its records", run: verifyLedger},
 }
@@ -70,21 +66,4 @@ func formatUsage() string {
 		lines = append(lines, fmt.Sprintf("  perambo %-20s %s", listed.name+" "+strings.Join(listed.parameters, " "), listed.summary))
 	}
 	return strings.Join(lines, "\n")
-}
-
-// withDatabase runs action on the migrated database, for commands that need only DATABASE_URL.
-func withDatabase(ctx context.Context, environment map[string]string, action func(*gorm.DB) error) (err error) {
-	settings, err := config.LoadDatabase(environment)
-	if err != nil {
-		return err
-	}
-	db, err := database.Open(ctx, settings, clock.System{})
-	if err != nil {
-		return err
-	}
-	defer func() { err = errors.Join(err, database.Close(db)) }()
-	if err := database.Migrate(ctx, db); err != nil {
-		return err
-	}
-	return action(db)
 }

@@ -2,36 +2,15 @@ package main
 
 import (
 	"context"
-	"errors"
-	"log/slog"
 
 	"perambo.app/server/internal/app"
-	"perambo.app/server/internal/clock"
-	"perambo.app/server/internal/config"
-	"perambo.app/server/internal/identity"
 )
 
-func serve(ctx context.Context, call invocation) (err error) {
-	settings, err := config.Load(call.environment)
-	if err != nil {
-		return err
-	}
-	providers, err := identity.NewProviders(settings, clock.System{})
-	if err != nil {
-		return err
-	}
-	server, err := app.New(ctx, app.Options{
-		Config:    settings,
-		Clock:     clock.System{},
-		Logger:    slog.New(slog.NewJSONHandler(call.output, &slog.HandlerOptions{Level: settings.LogLevel})),
-		Providers: providers,
+func serve(ctx context.Context, call invocation) error {
+	return withApp(ctx, call, func(server *app.App) error {
+		if err := server.Initialize(ctx); err != nil {
+			return err
+		}
+		return server.Run(ctx)
 	})
-	if err != nil {
-		return err
-	}
-	defer func() { err = errors.Join(err, server.Close()) }()
-	if err := server.Initialize(ctx); err != nil {
-		return err
-	}
-	return server.Run(ctx)
 }

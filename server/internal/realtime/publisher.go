@@ -71,10 +71,15 @@ func (p *Publisher) Run(ctx context.Context) {
 		case now := <-ticker.C:
 			p.flush(ctx, now)
 		case <-ctx.Done():
-			p.flush(ctx, time.Now().Add(broadcastInterval))
+			p.Drain(ctx)
 			return
 		}
 	}
+}
+
+// Drain sends every queued event now, for a process that is about to exit.
+func (p *Publisher) Drain(ctx context.Context) {
+	p.flush(ctx, time.Now().Add(broadcastInterval))
 }
 
 func (p *Publisher) enqueue(queued message) {
