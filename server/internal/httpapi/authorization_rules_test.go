@@ -48,7 +48,7 @@ var accessRules = map[string]accessRule{
 	"undoFulfilment":        {allowed: desk, send: post("/redemptions/{fulfilledCode}/undo", nil)},
 
 	"uploadMedia":            {allowed: organizers, send: uploadImage},
-	"searchPlaces":           {allowed: organizers, send: get("/places?q=lisbon")},
+	"searchPlaces":           {allowed: signedIn, send: get("/places?q=lisbon")},
 	"listOrganizerCampaigns": {allowed: organizers, send: get("/organizer/campaigns")},
 	"createCampaign":         {allowed: organizers, send: createCampaign},
 

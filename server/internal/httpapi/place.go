@@ -8,7 +8,7 @@ import (
 )
 
 func (h *handlers) SearchPlaces(c fiber.Ctx, params api.SearchPlacesParams) error {
-	places, err := h.Places.Search(c.Context(), getUser(c), params.Q)
+	places, err := h.Places.Search(c.Context(), params.Q)
 	if err != nil {
 		return err
 	}

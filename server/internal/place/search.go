@@ -12,7 +12,6 @@ import (
 
 	"perambo.app/server/internal/apperror"
 	"perambo.app/server/internal/geo"
-	"perambo.app/server/internal/model"
 	"perambo.app/server/internal/textfold"
 )
 
@@ -46,10 +45,7 @@ const selectCandidates = `
 // Search returns the position that query spells or links to, or else the best places whose name
 // starts with it. Text after a comma narrows the result to a region or country.
 // A shortened map link fails with short_link_unsupported, because links are never fetched.
-func (s *Service) Search(ctx context.Context, caller model.User, query string) ([]Place, error) {
-	if caller.Role == model.RolePlayer {
-		return nil, apperror.Forbidden("forbidden", "place search requires the organizer or admin role")
-	}
+func (s *Service) Search(ctx context.Context, query string) ([]Place, error) {
 	if point, isPosition := parsePosition(query); isPosition {
 		return s.describePosition(ctx, point)
 	}

@@ -51,6 +51,8 @@ func (s *Service) findLocality(ctx context.Context, point geo.Point) (Place, err
 		WHERE is_locality AND lat BETWEEN @minLat AND @maxLat AND degrees <= @maxDegrees
 		ORDER BY degrees / sqrt(population + 500), id
 		LIMIT 1`
+	// PostgreSQL fails with an underflow when it squares a difference as small as 1e-200.
+	point = geo.Point{Lat: math.Round(point.Lat*1e6) / 1e6, Lng: math.Round(point.Lng*1e6) / 1e6}
 	maxDegrees := maxLocalityDistanceM / geo.EarthRadiusM * 180 / math.Pi
 	var locality Place
 	err := s.db.WithContext(ctx).Raw(query, map[string]any{

@@ -21,8 +21,6 @@ import (
 	"perambo.app/server/internal/place/geonames"
 )
 
-var organizer = model.User{Role: model.RoleOrganizer}
-
 var stadium = geonames.Record{
 	ID: 1, Name: "Estádio do Tejo", AlternateNames: []string{"Tagus Arena"}, Point: geo.Point{Lat: 38.75, Lng: -9.18},
 	FeatureClass: "S", FeatureCode: "STDM", CountryCode: "PT", RegionCode: "14", TimeZone: "Europe/Lisbon",
@@ -43,7 +41,7 @@ func importDump(t *testing.T, service *place.Service, fileName string, content [
 
 func search(t testing.TB, service *place.Service, query string) []place.Place {
 	t.Helper()
-	places, err := service.Search(t.Context(), organizer, query)
+	places, err := service.Search(t.Context(), query)
 	require.NoError(t, err)
 	return places
 }
@@ -105,6 +103,18 @@ func TestSearchReturnsAPastedPositionFarFromAnyPlace(t *testing.T) {
 	actual := apitest.Decode[api.PlaceList](client.Get("/places?q=30.5,-40.25"), http.StatusOK).Items
 
 	assert.Equal(t, []api.Place{{Name: "30.50000, -40.25000", Lat: 30.5, Lng: -40.25}}, actual)
+}
+
+func TestPointAlmostOnTheMeridianOfALocalityIsNamed(t *testing.T) {
+	t.Parallel()
+	service := newService(t)
+	town := geonames.Record{ID: 1, Name: "Meridian", Point: geo.Point{Lat: 51.5}, FeatureClass: "P", FeatureCode: "PPL", CountryCode: "GB"}
+	require.NoError(t, importDump(t, service, "GB.txt", []byte(town.FormatLine())))
+
+	actual, err := service.FindNearestName(t.Context(), geo.Point{Lat: 51.5, Lng: 1e-200})
+
+	require.NoError(t, err)
+	assert.Equal(t, town.Name, actual)
 }
 
 func TestImportFileReadsAZippedDump(t *testing.T) {
