@@ -170,6 +170,14 @@ func TestLegalPagesNameTheContactInBothLanguages(t *testing.T) {
 	}
 }
 
+func TestPrivacyPageStatesHowLongTheDemoKeepsMailboxHashes(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	assert.Contains(t, getPage(server, "/privacy?lang=en"), "The demo never ends, so it keeps each hash for 7 days")
+	assert.Contains(t, getPage(server, "/privacy?lang=pt"), "A demo nunca termina, por isso guarda cada hash por 7 dias")
+}
+
 func TestAssociationFilesNameTheConfiguredApps(t *testing.T) {
 	t.Parallel()
 	fingerprint := strings.Repeat("AB:", 31) + "AB"

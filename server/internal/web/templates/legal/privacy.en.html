@@ -11,12 +11,13 @@
 <ul>
   <li>Organizers and their sponsors get totals, which identify nobody.</li>
   <li>The prize desk sees your name and prize when you show a code.</li>
+  <li>If you work at a prize desk, the organizer sees your name and email address, and the desk sees who handed each prize over: your name, or your address if you have set no name. Our admins see the name and address on an organizer application.</li>
   <li>If your play looks impossible, such as crossing town in seconds, or many people you invite never play, the organizer sees your name, your balance and the reason, but no position. A person decides what follows.</li>
   <li>Google draws the map, and receives crash reports through Firebase Crashlytics. The reports hold device details, but not your name, address or position.</li>
   <li>The providers that host our servers and deliver our email process data on our behalf.</li>
 </ul>
 <h2>Preventing abuse</h2>
-<p>An invitation pays once per person. To enforce that, each campaign keeps a keyed hash of the email addresses that joined it until its prizes close, 7 days after it ends, even if you delete your account. The hash doesn’t show your address. To limit sign-in attempts, we also briefly keep hashes of email and IP addresses.</p>
+<p>An invitation pays once per person. To enforce that, each campaign keeps a keyed hash of the email addresses that joined it until its prizes close, 7 days after it ends, even if you delete your account. The demo never ends, so it keeps each hash for 7 days after you join it. The hash doesn’t show your address. To limit sign-in attempts, we also briefly keep hashes of email and IP addresses.</p>
 <h2>Your choices</h2>
 <p>We keep your data until you <a href="/delete-account?lang=en">delete your account</a>. In Account you can correct your name and export your data. You can withdraw location, camera and notification permissions in your phone’s settings.</p>
 <h2>Contact</h2>

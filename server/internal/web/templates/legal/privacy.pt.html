@@ -11,12 +11,13 @@
 <ul>
   <li>Organizadores e patrocinadores recebem totais, que não identificam ninguém.</li>
   <li>A equipe de prêmios vê seu nome e seu prêmio quando você mostra um código.</li>
+  <li>Se você fizer parte de uma equipe de prêmios, o organizador vê seu nome e seu e-mail, e a equipe vê quem entregou cada prêmio: seu nome, ou seu e-mail se você não tiver definido um nome. Nossos administradores veem o nome e o e-mail de quem pede para ser organizador.</li>
   <li>Se o seu jogo parecer impossível, como cruzar a cidade em segundos, ou se muitos dos seus convidados nunca jogarem, o organizador vê seu nome, seu saldo e o motivo, mas nenhuma posição. Quem decide o que fazer é uma pessoa.</li>
   <li>O Google desenha o mapa e recebe relatórios de falhas pelo Firebase Crashlytics. Os relatórios trazem dados do aparelho, mas não seu nome, e-mail ou posição.</li>
   <li>Os fornecedores que hospedam nossos servidores e entregam nossos e-mails tratam dados em nosso nome.</li>
 </ul>
 <h2>Prevenção de abuso</h2>
-<p>Um convite paga uma única vez por pessoa. Para garantir isso, cada campanha guarda um hash com chave dos e-mails que entraram nela até o fim dos resgates, 7 dias depois do encerramento, mesmo que você exclua sua conta. O hash não mostra seu endereço. Para limitar tentativas de acesso, também guardamos por pouco tempo hashes de e-mails e de endereços IP.</p>
+<p>Um convite paga uma única vez por pessoa. Para garantir isso, cada campanha guarda um hash com chave dos e-mails que entraram nela até o fim dos resgates, 7 dias depois do encerramento, mesmo que você exclua sua conta. A demo nunca termina, por isso guarda cada hash por 7 dias a partir da sua entrada. O hash não mostra seu endereço. Para limitar tentativas de acesso, também guardamos por pouco tempo hashes de e-mails e de endereços IP.</p>
 <h2>Suas escolhas</h2>
 <p>Guardamos seus dados até você <a href="/delete-account?lang=pt">excluir sua conta</a>. Em Conta, você pode corrigir seu nome e exportar seus dados. As permissões de localização, câmera e notificações podem ser retiradas nos ajustes do celular.</p>
 <h2>Contato</h2>
