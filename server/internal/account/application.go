@@ -2,7 +2,6 @@ package account
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"slices"
 	"time"
@@ -12,6 +11,8 @@ import (
 	"gorm.io/gorm/clause"
 
 	"perambo.app/server/internal/apperror"
+	"perambo.app/server/internal/database"
+	"perambo.app/server/internal/ledger"
 	"perambo.app/server/internal/model"
 	"perambo.app/server/internal/pagination"
 	"perambo.app/server/internal/realtime"
@@ -127,14 +128,10 @@ func selectApplications(db *gorm.DB) *gorm.DB {
 
 // lockApplication locks the applicant before the application, in the same order as account deletion.
 func lockApplication(tx *gorm.DB, id uuid.UUID) (Application, error) {
-	var application Application
-	err := selectApplications(tx).
-		Clauses(clause.Locking{Strength: "NO KEY UPDATE", Options: "OF users, organizer_applications"}).
-		Take(&application, "organizer_applications.id = ?", id).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return Application{}, apperror.NotFound("not_found", "no organizer application has id %s", id)
-	}
-	return application, err
+	query := selectApplications(tx).
+		Clauses(clause.Locking{Strength: ledger.RowLock.Strength, Options: "OF users, organizer_applications"}).
+		Where("organizer_applications.id = ?", id)
+	return database.Take[Application](query, apperror.NotFound("not_found", "no organizer application has id %s", id))
 }
 
 func saveDecision(tx *gorm.DB, application model.OrganizerApplication) error {

@@ -1,13 +1,11 @@
 package httpapi
 
 import (
-	"errors"
 	"io"
 
 	"github.com/gofiber/fiber/v3"
 
 	"perambo.app/server/api"
-	"perambo.app/server/internal/apperror"
 	"perambo.app/server/internal/dropimport"
 	"perambo.app/server/internal/dropimport/dropfile"
 )
@@ -30,15 +28,10 @@ func (h *handlers) ImportDrops(c fiber.Ctx, id api.ID, params api.ImportDropsPar
 		return err
 	}
 	result, err := h.DropImports.Import(c.Context(), getUser(c), id, params.IdempotencyKey, content)
-	if duplicate, ok := errors.AsType[*apperror.Error](err); ok {
-		if original, hasResult := duplicate.Result.(dropimport.Result); hasResult {
-			return duplicate.WithResult(api.ImportResult(original))
-		}
-	}
 	if err != nil {
-		return err
+		return convertDuplicate(err, toImportResult)
 	}
-	return c.Status(fiber.StatusCreated).JSON(api.ImportResult(result))
+	return c.Status(fiber.StatusCreated).JSON(toImportResult(result))
 }
 
 func (h *handlers) ExportDrops(c fiber.Ctx, id api.ID) error {
@@ -60,6 +53,10 @@ func (h *handlers) readImportFile(c fiber.Ctx, campaignID api.ID) ([]byte, error
 		return err
 	})
 	return content, err
+}
+
+func toImportResult(result dropimport.Result) api.ImportResult {
+	return api.ImportResult(result)
 }
 
 func toImportRow(row dropfile.Row) api.ImportRow {

@@ -5,7 +5,7 @@
 //
 // Every transaction of the server locks rows in this order, and skips those it does not need:
 //
-//  1. the user (joining and account deletion only)
+//  1. the user (account deletion, and the creation of a membership, campaign or upload)
 //  2. campaigns
 //  3. memberships, by ascending id
 //  4. drops and redemptions

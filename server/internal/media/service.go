@@ -4,7 +4,6 @@ package media
 import (
 	"context"
 	"errors"
-	"fmt"
 	"io"
 	"regexp"
 	"strings"
@@ -16,6 +15,7 @@ import (
 
 	"perambo.app/server/internal/apperror"
 	"perambo.app/server/internal/clock"
+	"perambo.app/server/internal/database"
 	"perambo.app/server/internal/model"
 	"perambo.app/server/internal/ratelimit"
 )
@@ -23,6 +23,8 @@ import (
 const urlPath = "/media/"
 
 var keyPattern = regexp.MustCompile(`^[a-z0-9-]{1,80}\.(glb|jpg|png)$`)
+
+var errNotFound = apperror.NotFound("not_found", "no media has this key")
 
 // Service stores, serves and purges media.
 type Service struct {
@@ -73,7 +75,7 @@ func (s *Service) ResolveURL(tx *gorm.DB, callerID uuid.UUID, purpose model.Medi
 		return "", unknownMedia
 	}
 	record, err := findReadable(tx.Clauses(clause.Locking{Strength: "KEY SHARE"}), key, &callerID)
-	if errors.Is(err, gorm.ErrRecordNotFound) || (err == nil && record.Purpose != purpose) {
+	if errors.Is(err, errNotFound) || (err == nil && record.Purpose != purpose) {
 		return "", unknownMedia
 	}
 	return record.Key, err
@@ -91,23 +93,14 @@ func (s *Service) ResolveOptionalURL(tx *gorm.DB, callerID uuid.UUID, purpose mo
 // Find returns the description of key. It is not_found for a moment photo unless callerID, which
 // is nil for an anonymous caller, is its owner.
 func (s *Service) Find(ctx context.Context, key string, callerID *uuid.UUID) (model.Media, error) {
-	record, err := findReadable(s.db.WithContext(ctx), key, callerID)
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return record, apperror.NotFound("not_found", "no media has this key")
-	}
-	return record, err
+	return findReadable(s.db.WithContext(ctx), key, callerID)
 }
 
 func findReadable(db *gorm.DB, key string, callerID *uuid.UUID) (model.Media, error) {
-	var record model.Media
 	if !keyPattern.MatchString(key) {
-		return record, gorm.ErrRecordNotFound
+		return model.Media{}, errNotFound
 	}
-	err := db.Where("key = ? AND (purpose <> ? OR owner_id = ?)", key, model.PurposeMoment, callerID).Take(&record).Error
-	if err != nil {
-		return record, fmt.Errorf("find media: %w", err)
-	}
-	return record, nil
+	return database.Take[model.Media](db.Where("key = ? AND (purpose <> ? OR owner_id = ?)", key, model.PurposeMoment, callerID), errNotFound)
 }
 
 // OpenRange returns byteCount bytes of a record from Find, starting at offset. The reader stays

@@ -4,7 +4,6 @@ package playerflag
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
@@ -14,6 +13,7 @@ import (
 	"perambo.app/server/internal/apperror"
 	"perambo.app/server/internal/campaign"
 	"perambo.app/server/internal/clock"
+	"perambo.app/server/internal/database"
 	"perambo.app/server/internal/membership"
 	"perambo.app/server/internal/model"
 	"perambo.app/server/internal/pagination"
@@ -83,13 +83,10 @@ func (s *Service) BlockPlayer(ctx context.Context, caller model.User, flagID uui
 }
 
 func findManagedMembership(db *gorm.DB, caller model.User, flagID uuid.UUID) (model.Membership, error) {
-	var flagged model.Membership
-	err := db.Take(&flagged, "id = (SELECT membership_id FROM player_flags WHERE id = ?)", flagID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return flagged, apperror.NotFound("not_found", "flag %s does not exist", flagID)
-	}
+	query := db.Where("id = (SELECT membership_id FROM player_flags WHERE id = ?)", flagID)
+	flagged, err := database.Take[model.Membership](query, apperror.NotFound("not_found", "flag %s does not exist", flagID))
 	if err != nil {
-		return flagged, fmt.Errorf("find membership of flag: %w", err)
+		return flagged, err
 	}
 	_, err = campaign.FindManaged(db, caller, flagged.CampaignID)
 	return flagged, err

@@ -15,6 +15,7 @@ import (
 
 	"perambo.app/server/internal/account"
 	"perambo.app/server/internal/apperror"
+	"perambo.app/server/internal/database"
 	"perambo.app/server/internal/identity"
 	"perambo.app/server/internal/link"
 	"perambo.app/server/internal/mail"
@@ -80,13 +81,9 @@ func (s *Service) SendChallenge(ctx context.Context, clientIP, email string, loc
 
 // VerifyLink signs in with the token of a mailed link. It returns sign_in_expired for any bad token.
 func (s *Service) VerifyLink(ctx context.Context, token string) (Result, error) {
-	var challenge signInChallenge
-	err := s.selectUsableChallenges(ctx).Take(&challenge, "token_hash = ?", s.hashKey.Hash(token)).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return Result{}, errExpired
-	}
+	challenge, err := database.Take[signInChallenge](s.selectUsableChallenges(ctx).Where("token_hash = ?", s.hashKey.Hash(token)), errExpired)
 	if err != nil {
-		return Result{}, fmt.Errorf("find sign-in challenge: %w", err)
+		return Result{}, err
 	}
 	return s.consumeChallenge(ctx, challenge)
 }
