@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import type { i18n as I18n } from 'i18next';
 import type { Schemas } from './api';
 import { createCampaign, type TestCampaign } from './campaigns';
+import { getButton } from './locators';
 import type { Phone } from './Phone';
 import { createMember } from './players';
 
@@ -40,7 +41,7 @@ export class Hunt {
   }
 
   getButton(name: string) {
-    return this.page.getByRole('button', { name, exact: true });
+    return getButton(this.page, name);
   }
 
   /** A pin on the map, or a row of the list. */

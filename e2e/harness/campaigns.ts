@@ -138,3 +138,12 @@ export async function createCampaign(
   );
   return { ...campaign, ...published };
 }
+
+export function endCampaign({ id, organizer }: TestCampaign) {
+  return readData(
+    organizer.client.POST('/organizer/campaigns/{id}/end', {
+      params: { path: { id } },
+    }),
+  );
+}
+

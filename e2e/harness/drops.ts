@@ -1,4 +1,5 @@
 import { readData, uploadMedia, type Schemas, type TestUser } from './api';
+import { getPicturePath, TROPHY_MODEL_PATH } from './assets';
 
 /** Uploads seed pictures as options, each labelled with its name. The first is correct. */
 export async function createImageQuestion(
@@ -8,8 +9,7 @@ export async function createImageQuestion(
 ): Promise<Schemas['QuestionInput']> {
   const options = await Promise.all(
     pictureNames.map(async label => {
-      const filePath = `server/dev/pictures/${label}.png`;
-      const { url } = await uploadMedia(organizer, 'image', filePath);
+      const { url } = await uploadMedia(organizer, 'image', getPicturePath(label));
       return { imageUrl: url, label };
     }),
   );
@@ -26,7 +26,7 @@ export async function uploadModel(organizer: TestUser) {
   const { url } = await uploadMedia(
     organizer,
     'model',
-    'assets/models/trophy.glb',
+    TROPHY_MODEL_PATH,
   );
   return url;
 }

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { readData, type TestUser } from './api';
 import type { TestCampaign } from './campaigns';
-import { getButton, getTextbox } from './organizerTest';
+import { getButton, getTextbox } from './locators';
 
 export async function chooseMyPosition(page: Page) {
   await getButton(page, 'Use my position').click();

@@ -1,7 +1,8 @@
 import type { Locator } from '@playwright/test';
 import type { DeskStatus } from '../../src/screens/Fulfilment/deskResult';
 import type { TestCampaign } from './campaigns';
-import { getButton, organizerTest } from './organizerTest';
+import { getButton } from './locators';
+import { organizerTest } from './organizerTest';
 import type { Phone } from './Phone';
 
 interface MatchDayFixtures {

@@ -1,27 +1,8 @@
-import type { Page } from '@playwright/test';
-import path from 'node:path';
 import type { DeviceUpdate } from '../../dev/fakes/deviceState';
 import type { TestUser } from './api';
 import type { TestCampaign } from './campaigns';
-import { PROJECT_DIRECTORY } from './environment';
 import { test } from './fixtures';
-
-export const TROPHY_MODEL_PATH = path.join(
-  PROJECT_DIRECTORY,
-  'assets/models/trophy.glb',
-);
-
-export const getPicturePath = (name: string) =>
-  path.join(PROJECT_DIRECTORY, `server/dev/pictures/${name}.png`);
-
-export const getButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true });
-
-export const getTextbox = (page: Page, name: string) =>
-  page.getByRole('textbox', { name, exact: true });
-
-export const selectTab = (page: Page, name: string) =>
-  page.getByRole('tab', { name, exact: true }).click();
+import { getButton, selectTab } from './locators';
 
 interface OrganizerFixtures {
   /** Launches the app as `user`, on the Organizer tab. */

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createUser, readData, type Schemas, type TestUser } from './api';
 import { addDrop, CAMPAIGN_CENTER, type TestCampaign } from './campaigns';
+import { queryDatabase } from './database';
 
 export function joinCampaign(
   user: TestUser,
@@ -30,7 +31,7 @@ export function completeDrop(
 }
 
 /** Pays a member up to 1000 coins through an extra drop, which is then deactivated. */
-export async function earnCoins(
+async function earnCoins(
   user: TestUser,
   campaign: TestCampaign,
   coins: number,
@@ -65,3 +66,17 @@ export function claimReward(user: TestUser, { id }: Schemas['Reward']) {
     }),
   );
 }
+
+/** Stores the flag that the server's scan would raise up to a minute later. */
+export async function flagPlayer(
+  user: TestUser,
+  campaign: TestCampaign,
+  kind: Schemas['PlayerFlagKind'] = 'impossible_travel',
+) {
+  await queryDatabase(
+    `INSERT INTO player_flags (id, membership_id, kind, distance_m, duration_s, idle_invitee_count, created_at)
+     SELECT $1, id, $2, 1800, 12, 7, now() FROM memberships WHERE user_id = $3 AND campaign_id = $4`,
+    [randomUUID(), kind, user.id, campaign.id],
+  );
+}
+

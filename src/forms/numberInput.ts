@@ -1,4 +1,4 @@
-export type NumberInputError = 'invalid' | 'ambiguous';
+type NumberInputError = 'invalid' | 'ambiguous';
 
 const PLAIN_NUMBER = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
 /** 1,500 is fifteen hundred in English and one and a half in Portuguese. */

@@ -6,7 +6,7 @@ import type { StorageService } from '../services/storage.service';
 
 const STORAGE_KEY = 'completionQueue';
 
-export interface CompletionKey {
+interface CompletionKey {
   userId: string;
   dropId: string;
 }
@@ -23,7 +23,7 @@ export interface QueuedCompletion extends CompletionKey {
 }
 
 /** Each action resolves after storage has the change, and rejects if it could not be written. */
-export interface CompletionQueueStore {
+interface CompletionQueueStore {
   /** The completions of every user of this device, oldest first. */
   completions: QueuedCompletion[];
   load(): Promise<void>;
@@ -34,7 +34,7 @@ export interface CompletionQueueStore {
   deleteUserQueue(userId: string): Promise<void>;
 }
 
-export function hasSameKey(first: CompletionKey, second: CompletionKey) {
+function hasSameKey(first: CompletionKey, second: CompletionKey) {
   return first.userId === second.userId && first.dropId === second.dropId;
 }
 

@@ -2,7 +2,7 @@ import type { LocaleSettings } from '../i18n';
 import { getDateTimeFormat } from './intlCache';
 
 /** A `Date`, an ISO 8601 string or milliseconds since the epoch. */
-export type DateInput = Date | string | number;
+type DateInput = Date | string | number;
 
 const SAMPLE_DATE = Date.UTC(2001, 10, 25, 23);
 

@@ -20,7 +20,7 @@ interface RangeHold {
   missCount: number;
 }
 
-export interface RangeState {
+interface RangeState {
   /** The playable targets, by ID. */
   holds: ReadonlyMap<string, RangeHold>;
   /** The device time at which a target's hold ended, while that is recent. */

@@ -1,15 +1,6 @@
 import { en } from './en';
 import { pt } from './pt';
-
-const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
-
-function flattenEntries(node: object, prefix = ''): [string, string][] {
-  return Object.entries(node).flatMap(([key, value]) =>
-    typeof value === 'string'
-      ? [[prefix + key, value]]
-      : flattenEntries(value, `${prefix}${key}.`),
-  );
-}
+import { collectKeys, flattenEntries, PLURAL_SUFFIX } from './testing/resourceKeys';
 
 /** Maps each key, without its plural suffix, to the sorted set of placeholders and tags in its forms. */
 function collectPlaceholders(resources: object): Record<string, string[]> {
@@ -22,10 +13,6 @@ function collectPlaceholders(resources: object): Record<string, string[]> {
     ].sort();
   }
   return placeholders;
-}
-
-function collectKeys(resources: object): string[] {
-  return flattenEntries(resources).map(([key]) => key);
 }
 
 it('has the same keys in both languages', () => {

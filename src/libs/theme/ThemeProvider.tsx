@@ -1,7 +1,7 @@
 import { createContext, useContext, type ReactNode } from 'react';
 import { palettes, type Palette, type ThemeName } from './palettes';
 
-export interface Theme {
+interface Theme {
   name: ThemeName;
   colors: Palette;
 }

@@ -20,7 +20,7 @@ export type DropStatus =
   | 'needsConnection'
   | 'inRange';
 
-export interface PlayConditions {
+interface PlayConditions {
   obstacle: HuntObstacle | null;
   isLocationReady: boolean;
   isOnline: boolean;

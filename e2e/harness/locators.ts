@@ -1,0 +1,11 @@
+import type { Page } from '@playwright/test';
+
+export const getButton = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true });
+
+export const getTextbox = (page: Page, name: string) =>
+  page.getByRole('textbox', { name, exact: true });
+
+export const selectTab = (page: Page, name: string) =>
+  page.getByRole('tab', { name, exact: true }).click();
+
