@@ -50,7 +50,10 @@ const nativeCode = forbidDirectories(
 );
 const dependencyDirection =
   'Dependencies point down: screens, then components, api, stores and services, then libs.';
-const screenLayer = forbidDirectories(['App', 'screens'], dependencyDirection);
+const screenLayer = forbidDirectories(
+  ['App', 'background', 'screens'],
+  dependencyDirection,
+);
 const middleLayer = forbidDirectories(
   ['navigation', 'components', 'forms', 'api', 'stores', 'services'],
   dependencyDirection,
@@ -89,8 +92,13 @@ const phoneSyntaxRestrictions = [
   },
   {
     selector:
-      'JSXElement[openingElement.name.name=/^(View|Pressable|ScrollView)$/] > JSXExpressionContainer > CallExpression[callee.name="t"]',
+      'JSXElement[openingElement.name.name!=/Text$/] > JSXExpressionContainer > :matches(TemplateLiteral, CallExpression[callee.name=/^(t|format[A-Z].*)$/])',
     message: 'A string outside <Text> crashes on a phone.',
+  },
+  {
+    selector:
+      'JSXElement > JSXExpressionContainer > LogicalExpression[operator="&&"] > :matches([name=/^count$|Count$/], [property.name=/^(length|count)$|Count$/]).left',
+    message: 'A count of 0 renders outside <Text>. Compare it with 0.',
   },
   {
     selector: 'JSXOpeningElement > JSXIdentifier.name[name=/^[a-z]/]',
@@ -138,6 +146,7 @@ module.exports = [
           'structuredClone',
           'TextDecoder',
           'ReadableStream',
+          'globalThis',
           'document',
           'window',
           'localStorage',

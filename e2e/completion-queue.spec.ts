@@ -1,4 +1,5 @@
 import {
+  discardNextResponse,
   expect,
   fetchCoinBalance,
   offsetPosition,
@@ -29,14 +30,7 @@ test('a completion whose response is lost pays once', async ({
   hunt,
 }) => {
   const { drop, user } = await hunt.start();
-  await page.route(
-    '**/complete',
-    async route => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await discardNextResponse(page, '**/complete');
   const duplicate = page.waitForResponse(response => response.status() === 409);
 
   await hunt.collect(drop);

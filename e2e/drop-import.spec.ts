@@ -3,19 +3,15 @@ import {
   buildDropFile,
   createCampaign,
   expect,
+  fetchOrganizerDrops,
   getButton,
   matchDayTest as test,
-  readData,
   type TestCampaign,
 } from './harness';
 
-async function fetchDrops({ id, organizer }: TestCampaign) {
-  const { items } = await readData(
-    organizer.client.GET('/organizer/campaigns/{id}/drops', {
-      params: { path: { id } },
-    }),
-  );
-  return items.map(({ title, lat, lng, kind, coins, radiusM }) => ({
+async function fetchExportedFields(campaign: TestCampaign) {
+  const drops = await fetchOrganizerDrops(campaign);
+  return drops.map(({ title, lat, lng, kind, coins, radiusM }) => ({
     title,
     lat,
     lng,
@@ -109,7 +105,7 @@ test('a retry after a lost response saves the rows once', async ({
   await getButton(page, 'Import 3 drops').click();
 
   await expect(page.getByText('3 drops imported')).toBeVisible();
-  expect(await fetchDrops(campaign)).toHaveLength(3);
+  expect(await fetchExportedFields(campaign)).toHaveLength(3);
 });
 
 test('exported drops import again unchanged', async ({
@@ -140,5 +136,7 @@ test('exported drops import again unchanged', async ({
   await getButton(page, 'Import 1 drop').click();
 
   await expect(page.getByText('1 drop imported')).toBeVisible();
-  expect(await fetchDrops(target)).toEqual(await fetchDrops(source));
+  expect(await fetchExportedFields(target)).toEqual(
+    await fetchExportedFields(source),
+  );
 });

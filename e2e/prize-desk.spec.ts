@@ -3,6 +3,7 @@ import {
   createStaffMember,
   createUser,
   createWinner,
+  discardNextResponse,
   expect,
   flagPlayer,
   fulfilRedemption,
@@ -81,14 +82,7 @@ test('a retry after a lost response hands the prize over', async ({
   const campaign = await createCampaign();
   const { code } = await createWinner(campaign);
   await openDesk(campaign);
-  await page.route(
-    '**/fulfil',
-    async route => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await discardNextResponse(page, '**/fulfil');
   await phone.presentQrCode(code);
   await expect(getDeskResult('noConnection')).toBeVisible();
 

@@ -2,6 +2,7 @@ import {
   claimReward,
   createCampaign,
   createMember,
+  discardNextResponse,
   expect,
   openPrizes,
   readData,
@@ -30,14 +31,7 @@ test('a claim whose response is lost is charged once after Retry', async ({
   phone,
 }) => {
   const { user, confirmButton } = await openClaimSheet(phone);
-  await page.route(
-    '**/claim',
-    async route => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await discardNextResponse(page, '**/claim');
 
   await confirmButton.click();
   await page.getByRole('dialog').getByRole('button', { name: 'Retry' }).click();

@@ -8,4 +8,3 @@ export const TROPHY_MODEL_PATH = path.join(
 
 export const getPicturePath = (name: string) =>
   path.join(PROJECT_DIRECTORY, `server/dev/pictures/${name}.png`);
-

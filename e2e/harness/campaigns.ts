@@ -146,4 +146,3 @@ export function endCampaign({ id, organizer }: TestCampaign) {
     }),
   );
 }
-

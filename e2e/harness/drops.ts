@@ -9,7 +9,11 @@ export async function createImageQuestion(
 ): Promise<Schemas['QuestionInput']> {
   const options = await Promise.all(
     pictureNames.map(async label => {
-      const { url } = await uploadMedia(organizer, 'image', getPicturePath(label));
+      const { url } = await uploadMedia(
+        organizer,
+        'image',
+        getPicturePath(label),
+      );
       return { imageUrl: url, label };
     }),
   );
@@ -23,10 +27,6 @@ export async function fetchCoinBalance(user: TestUser) {
 }
 
 export async function uploadModel(organizer: TestUser) {
-  const { url } = await uploadMedia(
-    organizer,
-    'model',
-    TROPHY_MODEL_PATH,
-  );
+  const { url } = await uploadMedia(organizer, 'model', TROPHY_MODEL_PATH);
   return url;
 }

@@ -8,4 +8,3 @@ export const getTextbox = (page: Page, name: string) =>
 
 export const selectTab = (page: Page, name: string) =>
   page.getByRole('tab', { name, exact: true }).click();
-

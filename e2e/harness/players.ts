@@ -79,4 +79,3 @@ export async function flagPlayer(
     [randomUUID(), kind, user.id, campaign.id],
   );
 }
-

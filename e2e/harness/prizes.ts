@@ -35,4 +35,3 @@ export async function launchMyRedemptions(phone: Phone, user: TestUser) {
   await openPrizes(phone.page);
   await selectTab(phone.page, 'My redemptions');
 }
-

@@ -9,6 +9,7 @@ import {
   getButton,
   getPicturePath,
   getTextbox,
+  Hunt,
   offsetPosition,
   saveDrop,
   selectTab,
@@ -16,7 +17,6 @@ import {
   TROPHY_MODEL_PATH,
   type Phone,
 } from '../harness';
-import { Hunt } from '../harness/Hunt';
 
 const DROP_SPACING_M = 150;
 const DROP_TITLES = ['Golden boot', 'Fan quiz', 'The trophy', 'Fan photo'];

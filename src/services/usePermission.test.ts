@@ -1,20 +1,11 @@
 import { act, waitFor } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
-import { renderHookWithServices } from '../../dev/fakes/renderWithServices';
+import { renderHookWithProviders } from '../testing/renderWithProviders';
+import { setAppState } from '../testing/setAppState';
 import type {
   PermissionsService,
   PermissionStatus,
 } from './permissions.service';
 import { usePermission } from './usePermission';
-
-function setAppState(state: AppStateStatus) {
-  AppState.currentState = state;
-  act(() =>
-    jest
-      .mocked(AppState.addEventListener)
-      .mock.calls.forEach(([, listener]) => listener(state)),
-  );
-}
 
 async function renderPermission(initialStatus: PermissionStatus) {
   const permissions: jest.Mocked<PermissionsService> = {
@@ -24,9 +15,12 @@ async function renderPermission(initialStatus: PermissionStatus) {
     onStatusChange: jest.fn(),
     openSettings: jest.fn(),
   };
-  const { result } = renderHookWithServices(() => usePermission('location'), {
-    services: { permissions },
-  });
+  const { result } = await renderHookWithProviders(
+    () => usePermission('location'),
+    {
+      services: { permissions },
+    },
+  );
   await waitFor(() => expect(result.current.status).toBe(initialStatus));
   return { permissions, result };
 }

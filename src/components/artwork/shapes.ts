@@ -10,5 +10,13 @@ export function buildStarPath(x: number, y: number, radius: number): string {
   ].join('');
 }
 
-/** The logo in a 48 × 48 box; fill it with the even-odd rule to cut out the star. */
-export const LOGO_PATH = `M24 2C13.5 2 5.5 10 5.5 20c0 11 11.5 21 16.5 25.2a3.1 3.1 0 0 0 4 0C31 41 42.5 31 42.5 20 42.5 10 34.5 2 24 2Z${buildStarPath(24, 20.5, 12)}`;
+/** The side of the square that holds `LOGO_PATH`. */
+export const LOGO_SIZE = 48;
+
+const PIN_PATH =
+  'M24 .96C13.68 .96 5.28 9.264 5.28 19.488C5.28 29.76 15.84 40.8 22.272 46.368Q24 47.712 25.728 46.368C32.16 40.8 42.72 29.76 42.72 19.488C42.72 9.264 34.32 .96 24 .96Z';
+const CUTOUT_PATH =
+  'M24 7.68Q25.68 18 36 19.68Q25.68 21.36 24 31.68Q22.32 21.36 12 19.68Q22.32 18 24 7.68Z';
+
+/** The logo, also of the app icons and the splash. Fill it with the even-odd rule to cut out the star. */
+export const LOGO_PATH = PIN_PATH + CUTOUT_PATH;

@@ -1,6 +1,10 @@
 import { en } from './en';
 import { pt } from './pt';
-import { collectKeys, flattenEntries, PLURAL_SUFFIX } from './testing/resourceKeys';
+import {
+  collectKeys,
+  flattenEntries,
+  PLURAL_SUFFIX,
+} from './testing/resourceKeys';
 
 /** Maps each key, without its plural suffix, to the sorted set of placeholders and tags in its forms. */
 function collectPlaceholders(resources: object): Record<string, string[]> {

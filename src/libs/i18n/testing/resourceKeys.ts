@@ -11,4 +11,3 @@ export function flattenEntries(node: object, prefix = ''): [string, string][] {
 export function collectKeys(resources: object): string[] {
   return flattenEntries(resources).map(([key]) => key);
 }
-
