@@ -92,7 +92,7 @@ const phoneSyntaxRestrictions = [
   },
   {
     selector:
-      'JSXElement[openingElement.name.name!=/Text$/] > JSXExpressionContainer > :matches(TemplateLiteral, CallExpression[callee.name=/^(t|format[A-Z].*)$/])',
+      'JSXElement[openingElement.name.name!=/Text$/] > JSXExpressionContainer > :matches(Literal[value=/./], TemplateLiteral, CallExpression[callee.name=/^(t|format[A-Z].*)$/])',
     message: 'A string outside <Text> crashes on a phone.',
   },
   {

@@ -19,10 +19,18 @@ function buildKeyPatterns(source) {
     .map(pattern => new RegExp(`^${pattern}$`));
 }
 
+/** A file that does not call `useTranslation` may receive `t` of any namespace. */
+function canUseNamespace(source, namespace) {
+  return (
+    namespace === 'common' ||
+    !source.includes('useTranslation(') ||
+    new RegExp(`['\`]${namespace}[':]`).test(source)
+  );
+}
+
 it.each(Object.keys(en))('uses every key of the %s namespace', namespace => {
-  const namespacePattern = new RegExp(`['\`]${namespace}[':]`);
   const keyPatterns = sources
-    .filter(source => namespace === 'common' || namespacePattern.test(source))
+    .filter(source => canUseNamespace(source, namespace))
     .flatMap(buildKeyPatterns);
 
   const unusedKeys = collectKeys(en[namespace])

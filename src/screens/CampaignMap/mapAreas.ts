@@ -1,4 +1,5 @@
 import type { Campaign } from '../../api/types';
+import { getCampaignArea } from '../../libs/geo/campaignArea';
 import type { Coordinates } from '../../libs/geo/coordinates';
 import { computeDistanceM } from '../../libs/geo/distance';
 import type { MapArea } from '../../services/map.service';
@@ -22,7 +23,7 @@ export function computeHuntArea(
   campaign: Campaign,
   drops: readonly Coordinates[],
 ): MapArea {
-  const campaignCenter = { lat: campaign.centerLat, lng: campaign.centerLng };
+  const campaignCenter = getCampaignArea(campaign).center;
   const { lat, lng } = (campaign.isDemo && drops[0]) || campaignCenter;
   return { center: { lat, lng }, radiusM: computeRadiusM({ lat, lng }, drops) };
 }
