@@ -107,11 +107,11 @@ func findFreeSlug(tx *gorm.DB, originalSlug string) (string, error) {
 
 func copyDrops(tx *gorm.DB, originalID uuid.UUID, draft model.Campaign) error {
 	var drops []model.Drop
-	if err := tx.Order("id").Find(&drops, "campaign_id = ?", originalID).Error; err != nil {
+	if err := tx.Order("id").Find(&drops, model.SharedDropsOfCampaign, originalID).Error; err != nil {
 		return err
 	}
 	var questions []model.QuizQuestion
-	if err := tx.Find(&questions, "drop_id IN (SELECT id FROM drops WHERE campaign_id = ?)", originalID).Error; err != nil {
+	if err := tx.Find(&questions, "drop_id IN (SELECT id FROM drops WHERE "+model.SharedDropsOfCampaign+")", originalID).Error; err != nil {
 		return err
 	}
 

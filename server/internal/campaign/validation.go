@@ -49,7 +49,7 @@ func isTimeZone(name string) bool {
 // checkDropsInside covers paused drops too, because they can be resumed.
 func checkDropsInside(tx *gorm.DB, edited model.Campaign) error {
 	var points []geo.Point
-	err := tx.Model(&model.Drop{}).Where("campaign_id = ? AND assigned_user_id IS NULL", edited.ID).Find(&points).Error
+	err := tx.Model(&model.Drop{}).Where(model.SharedDropsOfCampaign, edited.ID).Find(&points).Error
 	if err != nil {
 		return fmt.Errorf("list drop positions: %w", err)
 	}

@@ -37,7 +37,7 @@ func (s *Service) ListForOrganizer(ctx context.Context, caller model.User, campa
 	if _, err := campaign.FindManaged(db, caller, campaignID); err != nil {
 		return nil, err
 	}
-	return findDetails(db, db.Where("campaign_id = ? AND assigned_user_id IS NULL", campaignID), organizerColumns)
+	return findDetails(db, db.Where(model.SharedDropsOfCampaign, campaignID), organizerColumns)
 }
 
 // findOrganizerDetails reads a drop that the transaction tx has locked or inserted.

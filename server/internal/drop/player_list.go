@@ -51,7 +51,7 @@ func (s *Service) FindPlayerView(ctx context.Context, caller model.User, campaig
 func (s *Service) ListForPlayer(ctx context.Context, caller model.User, view PlayerView) ([]Details, error) {
 	db := s.db.WithContext(ctx)
 	if !view.Campaign.IsDemo {
-		return findPlayerDetails(db, db.Where("campaign_id = ?", view.Campaign.ID))
+		return findPlayerDetails(db, db.Where(model.SharedDropsOfCampaign, view.Campaign.ID))
 	}
 	drops, err := findPlayerDetails(db, db.Where("assigned_user_id = ?", caller.ID))
 	for index := range drops {

@@ -181,7 +181,7 @@ func findDrop(db *gorm.DB, id uuid.UUID) (model.Drop, error) {
 
 func checkLimit(tx *gorm.DB, campaignID uuid.UUID, addedCount int) error {
 	var dropCount int64
-	if err := tx.Model(&model.Drop{}).Where("campaign_id = ?", campaignID).Count(&dropCount).Error; err != nil {
+	if err := tx.Model(&model.Drop{}).Where(model.SharedDropsOfCampaign, campaignID).Count(&dropCount).Error; err != nil {
 		return fmt.Errorf("count drops: %w", err)
 	}
 	if int(dropCount)+addedCount > MaxCountPerCampaign {
@@ -195,8 +195,8 @@ func recordChange(tx *gorm.DB, campaignID uuid.UUID) error {
 	err := tx.Exec(`
 		UPDATE campaigns SET drops_version = drops_version + 1, (active_drop_count, total_coins) = (
 			SELECT count(*), coalesce(sum(coins) FILTER (WHERE kind <> 'moment'), 0)
-			FROM drops WHERE campaign_id = campaigns.id AND deactivated_at IS NULL
-		) WHERE id = ?`, campaignID).Error
+			FROM drops WHERE `+model.SharedDropsOfCampaign+` AND deactivated_at IS NULL
+		) WHERE id = ?`, campaignID, campaignID).Error
 	if err != nil {
 		return fmt.Errorf("record drop change: %w", err)
 	}

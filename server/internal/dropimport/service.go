@@ -93,7 +93,7 @@ func (s *Service) Export(ctx context.Context, caller model.User, campaignID uuid
 		return nil, err
 	}
 	var drops []model.Drop
-	if err := db.Order("created_at, id").Find(&drops, "campaign_id = ? AND assigned_user_id IS NULL", campaignID).Error; err != nil {
+	if err := db.Order("created_at, id").Find(&drops, model.SharedDropsOfCampaign, campaignID).Error; err != nil {
 		return nil, fmt.Errorf("list drops for export: %w", err)
 	}
 	return dropfile.EncodeCSV(drops)

@@ -26,6 +26,11 @@ func (k DropKind) IsQueueable() bool {
 // DefaultDropRadiusM applies to a drop created without a radius.
 const DefaultDropRadiusM = 40
 
+// SharedDropsOfCampaign is the SQL condition for the drops of a campaign that all of its players
+// see. Use it outside the demo too: most rows belong to the demo, so campaign_id alone makes the
+// planner expect a large part of the table and scan all of it.
+const SharedDropsOfCampaign = "campaign_id = ? AND assigned_user_id IS NULL"
+
 // Drop is a position where a player earns coins once. It is active while DeactivatedAt is nil.
 // GORM leaves a deleted drop out of every query except raw SQL.
 type Drop struct {

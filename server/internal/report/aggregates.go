@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"perambo.app/server/internal/localize"
+	"perambo.app/server/internal/model"
 )
 
 func (o *Overview) loadPlayers(tx *gorm.DB) error {
@@ -22,37 +23,38 @@ func (o *Overview) loadPlayers(tx *gorm.DB) error {
 	return tx.Raw(query, sql.Named("id", o.Campaign.ID)).Scan(&o.PlayerTotals).Error
 }
 
+// loadCoins completes the totals from the records that cause coin entries, to which ledger.Verify
+// holds the entries. Summing the entries themselves would join the two largest tables. It follows
+// loadPlayers and loadCompletions.
 func (o *Overview) loadCoins(tx *gorm.DB) error {
 	const query = `
-		SELECT
-			coalesce(sum(delta) FILTER (WHERE reason = 'drop'), 0) AS earned_from_drops,
-			coalesce(sum(delta) FILTER (WHERE reason = 'referral'), 0) AS earned_from_referrals,
-			coalesce(-sum(delta) FILTER (WHERE reason = 'redeem'), 0) AS spent,
-			coalesce(sum(delta) FILTER (WHERE reason = 'refund'), 0) AS refunded,
-			coalesce(sum(delta), 0) AS balance
-		FROM coin_entries JOIN memberships ON memberships.id = membership_id
-		WHERE campaign_id = ?`
-	return tx.Raw(query, o.Campaign.ID).Scan(&o.Coins).Error
+		SELECT coalesce(sum(redemptions.cost), 0), coalesce(sum(redemptions.cost) FILTER (WHERE status = 'expired'), 0)
+		FROM redemptions JOIN rewards ON rewards.id = reward_id WHERE campaign_id = ?`
+	coins := &o.Coins
+	err := tx.Raw(query, o.Campaign.ID).Row().Scan(&coins.Spent, &coins.Refunded)
+	coins.EarnedFromReferrals = o.InvitedPlayerCount * model.ReferralCoins
+	coins.Balance = coins.EarnedFromDrops + coins.EarnedFromReferrals - coins.Spent + coins.Refunded
+	return err
 }
 
 // loadCompletions reads the completions once, for the totals of both hours and drops.
 func (o *Overview) loadCompletions(tx *gorm.DB) error {
 	const query = `
-		SELECT drop_id, hour, sum(count) AS count
+		SELECT drop_id, hour, sum(count) AS count, sum(coins) AS coins
 		FROM (
-			SELECT drop_id, date_bin('1 hour', completed_at, @origin) AS hour, count(*)
+			SELECT drop_id, date_bin('1 hour', completed_at, @origin) AS hour, count(*), sum(coins_awarded) AS coins
 			FROM completions JOIN drops ON drops.id = drop_id
 			WHERE campaign_id = @id
 			GROUP BY 1, 2
 		) AS counts
-		GROUP BY GROUPING SETS (drop_id, hour)
-		ORDER BY hour`
+		GROUP BY GROUPING SETS (drop_id, hour)`
 	// Local midnight aligns the hours also in zones such as India's, which is 5:30 from UTC.
 	origin := localize.TruncateToDay(o.Campaign.StartsAt.In(localize.LoadLocation(o.Campaign.TimeZone)))
 	var totals []struct {
 		DropID uuid.UUID
 		Hour   *time.Time
 		Count  int
+		Coins  int
 	}
 	if err := tx.Raw(query, sql.Named("id", o.Campaign.ID), sql.Named("origin", origin)).Scan(&totals).Error; err != nil {
 		return err
@@ -65,7 +67,9 @@ func (o *Overview) loadCompletions(tx *gorm.DB) error {
 		}
 		o.CompletionsByHour = append(o.CompletionsByHour, HourCount{Hour: *total.Hour, Count: total.Count})
 		o.CompletionCount += total.Count
+		o.Coins.EarnedFromDrops += total.Coins
 	}
+	slices.SortFunc(o.CompletionsByHour, func(first, second HourCount) int { return first.Hour.Compare(second.Hour) })
 	return o.loadDrops(tx, countsByDrop)
 }
 

@@ -16,6 +16,11 @@ import (
 	"perambo.app/server/internal/model"
 )
 
+// The aggregates are fastest as hash tables in memory, and compiling them costs more than it saves.
+// The planner would sort instead, because the many demo drops make every campaign look small.
+const configurePlanner = `
+	SELECT set_config('jit', 'off', true), set_config('work_mem', '64MB', true), set_config('enable_sort', 'off', true)`
+
 // Overview is the aggregates of a campaign, all from one snapshot of the database.
 type Overview struct {
 	Campaign model.Campaign
@@ -91,12 +96,11 @@ func (s *Service) GetOverview(ctx context.Context, caller model.User, campaignID
 		if overview.Campaign, err = campaign.FindManaged(tx, caller, campaignID); err != nil {
 			return err
 		}
-		// Compiling these statements costs more than it saves, and their hash tables should stay in memory.
-		if err := tx.Exec("SELECT set_config('jit', 'off', true), set_config('work_mem', '64MB', true)").Error; err != nil {
+		if err := tx.Exec(configurePlanner).Error; err != nil {
 			return fmt.Errorf("configure overview transaction: %w", err)
 		}
 		for _, load := range []func(*gorm.DB) error{
-			overview.loadPlayers, overview.loadCoins, overview.loadCompletions, overview.loadRewards, overview.loadQuestions,
+			overview.loadPlayers, overview.loadCompletions, overview.loadCoins, overview.loadRewards, overview.loadQuestions,
 		} {
 			if err := load(tx); err != nil {
 				return fmt.Errorf("aggregate campaign %s: %w", campaignID, err)
