@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native';
-import { buildRedemption, buildReward } from '../testing/fixtures';
+import { createMemoryStorage } from '../../dev/fakes/storage';
+import { buildRedemption, buildReward, buildUser } from '../testing/fixtures';
 import { buildProblem, failConnection } from '../testing/mockApi';
 import {
   renderHookWithProviders,
@@ -76,4 +77,38 @@ test('a duplicate of a used code claims another unit', async () => {
     routes: { [CLAIM]: () => responses.shift() },
   });
   expect(await sendClaim()).toEqual(claimResult);
+});
+
+test('a double tap sends one claim', async () => {
+  const { result, getSentKeys } = await renderClaim({
+    routes: { [CLAIM]: claimResult },
+  });
+  const { mutateAsync } = result.current;
+  await act(() => Promise.all([mutateAsync(), mutateAsync()]));
+  expect(getSentKeys()).toHaveLength(1);
+});
+
+test.each([
+  ['a claim by another user', buildUser({ id: 'user-2' }), claimResult],
+  ['a 401', buildUser(), buildProblem(401, 'unauthenticated')],
+])('the key of an unanswered claim survives %s', async (_, user, response) => {
+  const storage = createMemoryStorage();
+  async function launchAndClaim(options: EnvironmentOptions) {
+    const run = await renderClaim({ ...options, services: { storage } });
+    jest
+      .spyOn(run.stores.session.getState(), 'expireSession')
+      .mockReturnValue();
+    await run.sendClaim();
+    run.unmount();
+    return run.getSentKeys();
+  }
+
+  const expected = await launchAndClaim({
+    routes: { [CLAIM]: failConnection },
+  });
+  await launchAndClaim({ user, routes: { [CLAIM]: response } });
+
+  expect(await launchAndClaim({ routes: { [CLAIM]: claimResult } })).toEqual(
+    expected,
+  );
 });

@@ -1,9 +1,11 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { useServices } from '../services/ServicesContext';
 import type { StorageService } from '../services/storage.service';
+import { useCurrentUser } from '../stores/StoresContext';
 import { useApi } from './ApiContext';
 import { readBody, type ApiClient } from './client';
-import { getDuplicateResult, isRetryableError } from './errors';
+import { getDuplicateResult, hasErrorCode, isRetryableError } from './errors';
 import { createIdempotencyKey } from './idempotencyKey';
 import { writeCoinBalance } from './memberships';
 import { prependCachedItem } from './prependCachedItem';
@@ -17,9 +19,10 @@ import type { Redemption, Reward, Schemas } from './types';
 async function claimReward(
   api: ApiClient,
   storage: StorageService,
+  userId: string,
   rewardId: string,
 ): Promise<Schemas['ClaimResult']> {
-  const storageKey = `claimKey.v1.${rewardId}`;
+  const storageKey = `claimKey.v1.${userId}.${rewardId}`;
   const key = (await storage.getItem(storageKey)) ?? createIdempotencyKey();
   await storage.setItem(storageKey, key);
   try {
@@ -31,7 +34,7 @@ async function claimReward(
     await storage.removeItem(storageKey);
     return result;
   } catch (error) {
-    if (isRetryableError(error)) {
+    if (isRetryableError(error) || hasErrorCode(error, 'unauthenticated')) {
       throw error;
     }
     await storage.removeItem(storageKey);
@@ -42,7 +45,7 @@ async function claimReward(
     // If the earlier code is used or refunded, the player is asking for another.
     return original.redemption.status === 'pending'
       ? original
-      : claimReward(api, storage, rewardId);
+      : claimReward(api, storage, userId, rewardId);
   }
 }
 
@@ -50,8 +53,22 @@ export function useClaimMutation(reward: Reward) {
   const api = useApi();
   const { storage } = useServices();
   const queryClient = useQueryClient();
+  const userId = useCurrentUser().id;
+  // A second tap can precede `isPending`, and would create a second key.
+  const runningClaimRef = useRef<Promise<Schemas['ClaimResult']>>(null);
+
   return useMutation({
-    mutationFn: () => claimReward(api, storage, reward.id),
+    mutationFn() {
+      runningClaimRef.current ??= claimReward(
+        api,
+        storage,
+        userId,
+        reward.id,
+      ).finally(() => {
+        runningClaimRef.current = null;
+      });
+      return runningClaimRef.current;
+    },
     onSuccess({ redemption, coinBalance }) {
       writeCoinBalance(queryClient, reward.campaignId, coinBalance);
       prependCachedItem<Redemption>(
