@@ -7,6 +7,7 @@ import {
   failConnection,
   mockApi,
   type MockRoutes,
+  type RecordedRequest,
 } from '../testing/mockApi';
 import { createApiClient, readBody } from './client';
 import {
@@ -198,5 +199,37 @@ describe('downloadFile', () => {
     await expect(api.downloadFile(path, request)).rejects.toMatchObject({
       code: 'forbidden',
     });
+  });
+});
+
+describe('ETags', () => {
+  const body = { id: 'user-1' };
+  const routes: MockRoutes = {
+    'GET /me': ({ headers }: RecordedRequest) =>
+      headers.get('If-None-Match') === 'W/"1"'
+        ? new Response(null, {
+            status: 304,
+            headers: { 'Content-Length': '0' },
+          })
+        : new Response(JSON.stringify(body), { headers: { ETag: 'W/"1"' } }),
+  };
+
+  test('a repeated request is conditional, and a 304 resolves with the earlier body', async () => {
+    const { api, getRequests } = createSubject(routes);
+    await api.GET('/me');
+
+    expect(await readBody(api.GET('/me'))).toEqual(body);
+    expect(getRequests('GET /me')[1]?.headers.get('If-None-Match')).toBe(
+      'W/"1"',
+    );
+  });
+
+  test('another session starts without them', async () => {
+    await createSubject(routes).api.GET('/me');
+    const { api, getRequests } = createSubject(routes);
+
+    await api.GET('/me');
+
+    expect(getRequests('GET /me')[0]?.headers.has('If-None-Match')).toBe(false);
   });
 });

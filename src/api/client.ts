@@ -6,6 +6,7 @@ import createClient, {
 } from 'openapi-fetch';
 import type { LocalFile } from '../services/files.service';
 import type { Services } from '../services/services';
+import { createRevalidatingFetch } from './createRevalidatingFetch';
 import {
   ApiError,
   convertDownloadError,
@@ -14,7 +15,6 @@ import {
   parseErrorResponse,
   parseResponseBody,
 } from './errors';
-import { fetchWithTimeout } from './fetchWithTimeout';
 import { postFormData, type UploadControls } from './postFormData';
 import type { paths } from './schema.gen';
 
@@ -47,8 +47,7 @@ interface DownloadRequest extends FileRoute {
 
 /**
  * Creates the typed HTTP client of one session. Every failure rejects with an
- * `ApiError`, a `NetworkError` or a `RequestAbortedError`. The platform's HTTP
- * cache revalidates ETags, so a 304 arrives here as the cached 200.
+ * `ApiError`, a `NetworkError` or a `RequestAbortedError`.
  */
 export function createApiClient({
   services: { config, crashReports, files },
@@ -59,6 +58,7 @@ export function createApiClient({
   const authHeaders: Record<string, string> = token
     ? { Authorization: `Bearer ${token}` }
     : {};
+  const fetchRevalidating = createRevalidatingFetch();
   const reportedMessages = new Set<string>();
 
   /** Reports each kind of failure once. `route` is a template, so it holds no personal data. */
@@ -94,7 +94,7 @@ export function createApiClient({
     onRequest: ({ request, schemaPath }) =>
       runRequest(`${request.method} ${schemaPath}`, async () => {
         const startTime = Date.now();
-        const response = await fetchWithTimeout(request);
+        const response = await fetchRevalidating(request);
         if (!response.ok) {
           throw parseErrorResponse(await response.text());
         }

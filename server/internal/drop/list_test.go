@@ -82,6 +82,15 @@ func TestDropListIsNotSentAgainUntilItChanges(t *testing.T) {
 	revalidating.Get(path).RequireStatus(http.StatusOK)
 }
 
+func TestDropListStaysOutOfThePhonesHTTPCache(t *testing.T) {
+	t.Parallel()
+	live := apitest.NewServer(t).NewLiveCampaign()
+
+	actual := live.NewPlayer().Get(live.GetPath("/drops")).RequireStatus(http.StatusOK).Header.Get("Cache-Control")
+
+	assert.Equal(t, "no-store", actual)
+}
+
 func TestListOf200DropsCompressesToUnder20KB(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

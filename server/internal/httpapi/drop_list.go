@@ -25,11 +25,9 @@ func (h *handlers) ListDrops(c fiber.Ctx, id api.ID) error {
 		return err
 	}
 
-	// The phone's HTTP cache may keep the list, and revalidates it on every request. The tag is weak,
-	// because it also stands for the compressed body.
+	// The tag is weak, because it also stands for the compressed body.
 	completedIndexes := list.findIndexes(view.CompletedDropIDs)
 	tag := list.computeTag(completedIndexes)
-	c.Set(fiber.HeaderCacheControl, "private, no-cache")
 	c.Set(fiber.HeaderETag, "W/"+tag)
 	if strings.Contains(c.Get(fiber.HeaderIfNoneMatch), tag) {
 		return c.SendStatus(fiber.StatusNotModified)
