@@ -79,3 +79,18 @@ test.each([
 
   expect(restored.getQueryData(queryKey)).toBeUndefined();
 });
+
+test('a delayed write does not bring back a removed cache', async () => {
+  const persister = createCachePersister(createMemoryStorage());
+  const options = {
+    queryClient: createClientWithDrops(),
+    ...createPersistOptions(persister, 'user-1'),
+  };
+  await persistQueryClientSave(options);
+  const delayedSave = persistQueryClientSave(options);
+
+  await persister.removeClient();
+  await delayedSave;
+
+  expect(await persister.restoreClient()).toBeUndefined();
+});

@@ -38,12 +38,31 @@ function serializeCache(client: PersistedClient) {
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
+/** The library delays writes, so one could otherwise follow a sign-out and restore its data. */
 export function createCachePersister(storage: StorageService): Persister {
-  return createAsyncStoragePersister({
-    storage: createChunkedStorage(storage),
+  const chunkedStorage = createChunkedStorage(storage);
+  let isRemoved = false;
+  const persister = createAsyncStoragePersister({
+    storage: {
+      ...chunkedStorage,
+      setItem: (key, value) =>
+        isRemoved ? undefined : chunkedStorage.setItem(key, value),
+    },
     key: 'queryCache',
     serialize: serializeCache,
   });
+
+  return {
+    restoreClient: persister.restoreClient,
+    persistClient(client) {
+      isRemoved = false;
+      return persister.persistClient(client);
+    },
+    removeClient() {
+      isRemoved = true;
+      return persister.removeClient();
+    },
+  };
 }
 
 /** A cache that was saved for another user or format is discarded on restore. */
