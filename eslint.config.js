@@ -136,6 +136,10 @@ module.exports = [
       'import/resolver': { node: { extensions: ['.ts', '.tsx'] } },
     },
     rules: {
+      'import/no-extraneous-dependencies': [
+        'error',
+        { devDependencies: false },
+      ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-restricted-globals': [
         'error',

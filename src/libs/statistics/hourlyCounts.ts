@@ -1,6 +1,8 @@
-import { TZDate } from '@date-fns/tz';
+import { getDateTimeFormat } from '../format/intlCache';
 import { HOUR_MS } from '../units';
 
+/** Every time zone's offset is a multiple of this. */
+const QUARTER_HOUR_MS = HOUR_MS / 4;
 const MIN_HOUR_COUNT = 12;
 
 export interface HourlyCount {
@@ -23,14 +25,20 @@ interface Day {
   counts: HourlyCount[];
 }
 
-function getDayStart(time: number, timeZone: string, dayOffset = 0) {
-  const date = new TZDate(time, timeZone);
-  return new TZDate(
-    date.getFullYear(),
-    date.getMonth(),
-    date.getDate() + dayOffset,
-    timeZone,
-  ).getTime();
+/**
+ * Returns the first (`direction` -1) or last (1) quarter hour of the day of `time`.
+ * It compares formatted days, because Hermes cannot format a zone's offset.
+ */
+function findDayEdge(time: number, timeZone: string, direction: -1 | 1) {
+  const dayFormat = getDateTimeFormat('en-US', { day: 'numeric', timeZone });
+  const day = dayFormat.format(time);
+  let edge = time;
+  for (const stepMs of [HOUR_MS, QUARTER_HOUR_MS]) {
+    while (dayFormat.format(edge + direction * stepMs) === day) {
+      edge += direction * stepMs;
+    }
+  }
+  return edge;
 }
 
 function buildSeries({ start, end, counts }: Day): DailySeries {
@@ -72,8 +80,8 @@ export function groupHoursByDay(
       day.counts.push({ time, count });
     } else {
       days.push({
-        start: getDayStart(time, timeZone),
-        end: getDayStart(time, timeZone, 1),
+        start: findDayEdge(time, timeZone, -1),
+        end: findDayEdge(time, timeZone, 1) + QUARTER_HOUR_MS,
         counts: [{ time, count }],
       });
     }
