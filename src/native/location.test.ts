@@ -38,7 +38,16 @@ it('keeps reporting fixes to a stationary player', () => {
   expect(onFix.mock.calls.map(([fix]) => fix.accuracyM)).toEqual([80, 12]);
 });
 
-it('reports a stale fix with its original timestamp and mock flag', () => {
+it('stamps an Android fix by the device’s clock, which may differ from satellite time', () => {
+  const { onFix } = watchPosition();
+
+  gps.emitFix({ timestamp: Date.now() - 600_000 });
+
+  expect(onFix.mock.lastCall[0].timestamp).toBe(Date.now());
+});
+
+it('reports a cached iOS fix with its original timestamp and mock flag', () => {
+  setPlatform('ios');
   const { onFix } = watchPosition();
   const expected = {
     lat: 38.71,

@@ -28,7 +28,9 @@ function convertPosition(position: GeolocationResponse): LocationFix {
     lat: position.coords.latitude,
     lng: position.coords.longitude,
     accuracyM: position.coords.accuracy,
-    timestamp: position.timestamp,
+    // Android may stamp a fix with satellite time, by which every fix would be
+    // stale on a device whose clock is ahead. With `maximumAge: 0` none is cached.
+    timestamp: Platform.OS === 'android' ? Date.now() : position.timestamp,
     // Both platforms send `mocked`, but the library's type omits it.
     mocked: 'mocked' in position && position.mocked === true,
   };

@@ -1,4 +1,5 @@
 import './testing/mockNativeLibraries';
+import { setAppState } from '../testing/setAppState';
 import { createNetworkService } from './network';
 import { emitConnection } from './testing/netInfoMock';
 
@@ -9,4 +10,14 @@ it('reports only changes, and treats an unknown state as online', () => {
   [true, false, false, null].forEach(emitConnection);
 
   expect(listener.mock.calls).toEqual([[true], [false], [true]]);
+});
+
+it('reports a connection that returned while the app was suspended', () => {
+  const listener = jest.fn();
+  createNetworkService().watchConnection(listener);
+  emitConnection(false);
+
+  setAppState('active');
+
+  expect(listener).toHaveBeenLastCalledWith(true);
 });

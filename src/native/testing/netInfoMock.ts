@@ -10,6 +10,7 @@ export function emitConnection(isConnected: boolean | null) {
 
 export default {
   configure: jest.fn(),
+  refresh: async () => emitConnection(true),
   addEventListener(listener: Listener) {
     listeners.add(listener);
     listener({ isConnected: true });
