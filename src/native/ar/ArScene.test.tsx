@@ -1,5 +1,6 @@
 import '../testing/mockNativeLibraries';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fixedColors } from '../../libs/theme';
 import type { ArSceneProps } from '../../services/ar.service';
 import { advanceTimers } from '../../testing/advanceTimers';
 import { ViroTrackingStateConstants } from '../testing/viroMock';
@@ -141,4 +142,14 @@ it('starts the next navigator only after the previous one is torn down', async (
 
   await advanceTimers(TEARDOWN_DELAY_MS);
   expect(screen.getByTestId('Viro3DSceneNavigator')).toBeOnTheScreen();
+});
+
+it('paints the viewer’s opaque background in the backdrop’s color', async () => {
+  render(<ModelViewer model={COIN} />);
+  await advanceTimers(TEARDOWN_DELAY_MS);
+
+  expect(screen.getByTestId('ViroSkyBox')).toHaveProp(
+    'color',
+    fixedColors.charcoal,
+  );
 });

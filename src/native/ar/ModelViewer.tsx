@@ -2,9 +2,11 @@ import {
   Viro3DSceneNavigator,
   ViroCamera,
   ViroScene,
+  ViroSkyBox,
 } from '@reactvision/react-viro';
 import { useState, type ComponentProps } from 'react';
 import { PanResponder, StyleSheet, View } from 'react-native';
+import { fixedColors } from '../../libs/theme';
 import type { ModelViewerProps } from '../../services/ar.service';
 import { useExclusiveSession } from '../useExclusiveSession';
 import { createScene } from './createScene';
@@ -26,6 +28,8 @@ function TurntableScene({
   return (
     <ViroScene>
       <ViroCamera active fieldOfView={FIELD_OF_VIEW_DEGREES} />
+      {/* The native view is opaque, and black without a background. */}
+      <ViroSkyBox color={fixedColors.charcoal} />
       <SceneLighting />
       <SceneModel
         {...modelProps}

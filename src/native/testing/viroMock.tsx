@@ -49,3 +49,4 @@ export const ViroLightingEnvironment = createViewMock(
 );
 export const ViroNode = createViewMock('ViroNode');
 export const ViroScene = createViewMock('ViroScene');
+export const ViroSkyBox = createViewMock('ViroSkyBox');

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { advanceTimers } from '../../../testing/advanceTimers';
-import { buildDrop } from '../../../testing/fixtures';
+import { buildCampaign, buildDrop } from '../../../testing/fixtures';
 import { pressButton } from '../../../testing/pressButton';
 import {
   COMPLETE_ROUTE,
@@ -157,4 +157,15 @@ it('keeps the same AR scene mounted under the result', async () => {
   expect(screen.getByTestId('ar-scene', { includeHiddenElements: true })).toBe(
     scene,
   );
+});
+
+it('stops the AR camera under a screen that a link opens', async () => {
+  const { device } = await renderHunt();
+  await playDrop();
+
+  await act(async () => device.openLink(buildCampaign().url));
+
+  expect(
+    screen.queryByTestId('ar-scene', { includeHiddenElements: true }),
+  ).toBeNull();
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../../components';
 import type { ModelSource } from '../../../services/ar.service';
@@ -18,6 +19,7 @@ interface ModelSceneProps {
 
 export function ModelScene({ session, model, scene }: ModelSceneProps) {
   const { ArScene, ModelViewer } = useServices().views;
+  const isFocused = useIsFocused();
   const isCollectible = session.drop.kind === 'collectible';
   const onModelPress = isCollectible ? () => session.submit() : undefined;
   const modelProps = {
@@ -29,7 +31,8 @@ export function ModelScene({ session, model, scene }: ModelSceneProps) {
   };
 
   if (scene.mode === 'ar') {
-    return (
+    // A link or a notification can push a screen, under which the camera must stop.
+    return isFocused ? (
       <ArScene
         {...modelProps}
         isSpinning={isCollectible}
@@ -37,7 +40,7 @@ export function ModelScene({ session, model, scene }: ModelSceneProps) {
         onTrackingStateChange={scene.handleTrackingStateChange}
         onModelVisibilityChange={scene.handleVisibilityChange}
       />
-    );
+    ) : null;
   }
   return (
     <View style={styles.fill}>
