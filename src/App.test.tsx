@@ -27,22 +27,31 @@ describe('session', () => {
     ).toBeOnTheScreen();
   });
 
-  test('the end of a session deletes the user’s documents and notifications', async () => {
+  test('the end of a session deletes the user’s files and notifications', async () => {
     const { device, services, sockets } = await renderApp({
       routes: { 'GET /me/redemptions': { items: [buildRedemption()] } },
     });
-    const deleteDocuments = jest.spyOn(services.files, 'deleteDocuments');
+    const deleteUserFiles = jest.spyOn(services.files, 'deleteUserFiles');
     await screen.findByText('No hunts yet');
     await services.push.show({ id: '1', title: 'Match ball', body: '' });
     expect(device.getState().reminders).not.toEqual([]);
 
     await act(async () => sockets[0]!.emitClose(4401));
 
-    expect(deleteDocuments).toHaveBeenCalled();
+    expect(deleteUserFiles).toHaveBeenCalled();
     expect(device.getState()).toMatchObject({
       reminders: [],
       notifications: [],
     });
+  });
+
+  test('a launch deletes the files of the previous one', async () => {
+    const { services, restartApp } = await renderApp();
+    const deleteUserFiles = jest.spyOn(services.files, 'deleteUserFiles');
+
+    await restartApp();
+
+    expect(deleteUserFiles).toHaveBeenCalledTimes(1);
   });
 
   test('a role that the server grants adds its tab', async () => {

@@ -31,7 +31,7 @@ export function createFakeFiles(device: FakeDevice): FilesService {
       return createFakeFile(name, mimeType);
     },
     writeTextFile: async ({ name, mimeType }) => createFakeFile(name, mimeType),
-    deleteDocuments: async () => {},
+    deleteUserFiles: async () => {},
     appendToFormData: async (formData, fieldName, file) =>
       formData.append(fieldName, file.uri),
     savePhoto: async photo => device.appendRecord('savedPhotos', photo),

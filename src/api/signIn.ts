@@ -1,9 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useServices } from '../services/ServicesContext';
-import { useSession, useSessionToken } from '../stores/StoresContext';
+import { useSession } from '../stores/StoresContext';
 import { useSettings } from '../stores/useSettings';
 import { useApi } from './ApiContext';
-import { readBody, type ApiClient } from './client';
+import { readBody } from './client';
 import { queryKeys } from './queryKeys';
 import type { Schemas } from './types';
 
@@ -32,25 +32,16 @@ export function useRequestSignInEmailMutation() {
   });
 }
 
-/** Does not wait for the server, so that signing out also works offline. */
-function revokeSession(api: ApiClient) {
-  api.POST('/auth/sign-out').catch(() => {
-    // The device erases the token either way, and an unused session expires.
-  });
-}
-
 /** Starts a session from a mailed code or link token, replacing any current one. */
 export function useVerifyEmailMutation() {
   const api = useApi();
-  const isSignedIn = useSessionToken() !== null;
+  const enqueueRevocation = useSession(state => state.enqueueRevocation);
   const startSession = useSession(state => state.startSession);
   return useMutation({
     mutationFn: (body: Schemas['EmailVerificationRequest']) =>
       readBody(api.POST('/auth/verify', { body })),
     onSuccess: session => {
-      if (isSignedIn) {
-        revokeSession(api);
-      }
+      enqueueRevocation();
       startSession(session);
     },
   });
@@ -98,11 +89,12 @@ export function useProviderSignInMutation() {
   });
 }
 
+/** Does not wait for the server, so that signing out also works offline. */
 export function useSignOut() {
-  const api = useApi();
+  const enqueueRevocation = useSession(state => state.enqueueRevocation);
   const endSession = useSession(state => state.endSession);
   return function signOut() {
-    revokeSession(api);
+    enqueueRevocation();
     endSession();
   };
 }

@@ -3,6 +3,7 @@ import { parseAppLink } from '../libs/links/parseAppLink';
 import { useServices } from '../services/ServicesContext';
 import { subscribeToUserExit } from '../stores/sessionStore';
 import { useStores } from '../stores/StoresContext';
+import { useSessionRevocation } from './useSessionRevocation';
 
 /** Holds each incoming link until a screen can open it. */
 function useIncomingLinks() {
@@ -27,7 +28,16 @@ function useIncomingLinks() {
   }, [links, config, crashReports, preferences]);
 }
 
-/** Removes a user's notifications and documents. `QueryProvider` removes their cache. */
+/** A share target may read a file after the sheet has closed, so files last until the next launch. */
+function useCleanupOnLaunch() {
+  const { files, crashReports } = useServices();
+
+  useEffect(() => {
+    files.deleteUserFiles().catch(crashReports.recordError);
+  }, [files, crashReports]);
+}
+
+/** Removes a user's notifications and files. `QueryProvider` removes their cache. */
 function useCleanupOnUserExit() {
   const { push, files, crashReports } = useServices();
   const { session } = useStores();
@@ -37,7 +47,7 @@ function useCleanupOnUserExit() {
       subscribeToUserExit(session, () => {
         push.replaceReminders([]).catch(crashReports.recordError);
         push.dismissAll().catch(crashReports.recordError);
-        files.deleteDocuments().catch(crashReports.recordError);
+        files.deleteUserFiles().catch(crashReports.recordError);
       }),
     [session, push, files, crashReports],
   );
@@ -46,6 +56,8 @@ function useCleanupOnUserExit() {
 /** Runs the work that continues across sign-in and sign-out. */
 export function DeviceTasks() {
   useIncomingLinks();
+  useCleanupOnLaunch();
   useCleanupOnUserExit();
+  useSessionRevocation();
   return null;
 }

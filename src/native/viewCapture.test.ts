@@ -1,14 +1,28 @@
 import './testing/mockNativeLibraries';
 import { captureRef } from 'react-native-view-shot';
+import { createFilesService } from './files/files';
+import { fileSystem, writeFile } from './testing/fileSystemMock';
 import { viewCaptureService } from './viewCapture';
 
+async function captureView(libraryResult: string) {
+  await writeFile('/tmp/a.jpg', 'JPEG');
+  jest.mocked(captureRef).mockResolvedValue(libraryResult);
+  return viewCaptureService.captureView({ current: null });
+}
+
 it.each(['/tmp/a.jpg', 'file:///tmp/a.jpg'])(
-  'resolves with a file URI when the library returns %s',
+  'resolves with a file URI in the internal cache when the library returns %s',
   async result => {
-    jest.mocked(captureRef).mockResolvedValue(result);
+    const { uri } = await captureView(result);
 
-    const { uri } = await viewCaptureService.captureView({ current: null });
-
-    expect(uri).toBe('file:///tmp/a.jpg');
+    expect(uri).toMatch(/^file:\/\/\/cache\/.+\.jpg$/);
   },
 );
+
+it('leaves no photo after the user’s files are deleted', async () => {
+  await captureView('/tmp/a.jpg');
+
+  await createFilesService().deleteUserFiles();
+
+  expect([...fileSystem.byteCountByPath.keys()]).toEqual([]);
+});

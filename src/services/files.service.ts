@@ -45,8 +45,8 @@ export interface FilesService {
   downloadDocument(request: DocumentDownloadRequest): Promise<LocalFile>;
   /** Writes UTF-8 text into the cache, for sharing. */
   writeTextFile(request: TextFileRequest): Promise<LocalFile>;
-  /** Deletes every downloaded or written document; they may hold personal data. */
-  deleteDocuments(): Promise<void>;
+  /** Deletes every captured photo and every downloaded or written document; they may hold personal data. */
+  deleteUserFiles(): Promise<void>;
   /** Adds `file` to a multipart body as the part `fieldName`. */
   appendToFormData(
     formData: FormData,

@@ -10,12 +10,17 @@ type SessionState =
 
 export interface SessionStore {
   current: SessionState;
+  /** Tokens of ended sessions that the server has not revoked yet, oldest first. */
+  unrevokedTokens: string[];
   startSession(session: Session): void;
   endSession(): void;
   /** Ignores a late refusal of an earlier session's token. */
   expireSession(token: string | null): void;
   /** Ignores a late response about an earlier session's user. */
   setUser(user: User): void;
+  /** Call before the current session is ended or replaced. */
+  enqueueRevocation(): void;
+  markRevoked(token: string): void;
 }
 
 /** The token and the cached user are one record in secure storage, so they never disagree. */
@@ -24,6 +29,7 @@ export function createSessionStore(secureStorage: StorageService) {
     persist(
       (set, get) => ({
         current: { status: 'signedOut' },
+        unrevokedTokens: [],
         startSession: ({ token, user }) =>
           set({ current: { status: 'signedIn', token, user } }),
         endSession: () => set({ current: { status: 'signedOut' } }),
@@ -39,6 +45,18 @@ export function createSessionStore(secureStorage: StorageService) {
             set({ current: { ...current, user } });
           }
         },
+        enqueueRevocation() {
+          const { current, unrevokedTokens } = get();
+          if (current.status === 'signedIn') {
+            set({ unrevokedTokens: [...unrevokedTokens, current.token] });
+          }
+        },
+        markRevoked: token =>
+          set({
+            unrevokedTokens: get().unrevokedTokens.filter(
+              item => item !== token,
+            ),
+          }),
       }),
       createStorePersistOptions(secureStorage, 'session', 1),
     ),

@@ -5,7 +5,7 @@ import {
   type ModelDownloadOptions,
 } from '../../../src/services/files.service';
 
-type BrowserFiles = Omit<FilesService, 'deleteDocuments' | 'savePhoto'>;
+type BrowserFiles = Omit<FilesService, 'deleteUserFiles' | 'savePhoto'>;
 
 const openModelCache = () => caches.open('models');
 

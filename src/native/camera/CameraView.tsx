@@ -1,7 +1,7 @@
 import { useImperativeHandle } from 'react';
 import { CommonResolutions, usePhotoOutput } from 'react-native-vision-camera';
 import type { CameraViewProps } from '../../services/camera.service';
-import { describeJpegFile } from '../files/paths';
+import { storePhoto } from '../files/storePhoto';
 import { CameraPreview } from './CameraPreview';
 
 export function CameraView({ ref, ...previewProps }: CameraViewProps) {
@@ -16,7 +16,7 @@ export function CameraView({ ref, ...previewProps }: CameraViewProps) {
     () => ({
       async capturePhoto() {
         const { filePath } = await output.capturePhotoToFile({}, {});
-        return describeJpegFile(filePath);
+        return storePhoto(filePath);
       },
     }),
     [output],

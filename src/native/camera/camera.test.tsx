@@ -90,13 +90,13 @@ describe('QrScanner', () => {
 });
 
 describe('CameraView', () => {
-  it('turns the bare path of a photo into a file URI', async () => {
+  it('resolves with a file URI among the user’s files', async () => {
     const ref = createRef<CameraViewHandle>();
     render(<CameraView ref={ref} facing="front" isActive />);
 
     const photo = await ref.current?.capturePhoto();
 
-    expect(photo?.uri).toBe('file:///cache/photo.jpg');
+    expect(photo?.uri).toMatch(/^file:\/\/\/cache\/user\/.+\.jpg$/);
   });
 
   it('orients photos by the interface', () => {

@@ -183,25 +183,25 @@ describe('documents', () => {
     await download;
 
     expect([...fileSystem.byteCountByPath]).toEqual([
-      ['/cache/documents/report.pdf', 100],
+      ['/cache/user/report.pdf', 100],
     ]);
   });
 
-  it('keeps a name with separators inside the documents directory', async () => {
+  it('keeps a name with separators inside the directory', async () => {
     const { uri } = await createFilesService().writeTextFile({
       text: '{}',
       name: '../my data.json',
       mimeType: 'application/json',
     });
 
-    expect(uri).toBe('file:///cache/documents/..-my-data.json');
+    expect(uri).toBe('file:///cache/user/..-my-data.json');
   });
 
   it('deletes them all on request', async () => {
     const files = createFilesService();
     await files.writeTextFile({ ...REPORT, text: 'personal data' });
 
-    await files.deleteDocuments();
+    await files.deleteUserFiles();
 
     expect(listPaths()).toEqual([]);
   });

@@ -8,11 +8,14 @@ import {
 import { CameraRoll } from '@react-native-camera-roll/camera-roll';
 import type { FilesService } from '../../services/files.service';
 import { downloadToPath, type DownloadRequest } from './download';
-import { convertToFileUri, deleteIfPresent, sanitizeFileName } from './paths';
+import {
+  convertToFileUri,
+  deleteIfPresent,
+  sanitizeFileName,
+  USER_FILE_DIRECTORY,
+} from './paths';
 
-// Android's share sheet can read the cache directory, but not the documents one.
 const MODEL_DIRECTORY = `${CachesDirectoryPath}/models`;
-const DOCUMENT_DIRECTORY = `${CachesDirectoryPath}/documents`;
 const TEMPORARY_DIRECTORY = `${CachesDirectoryPath}/downloads`;
 
 /** React Native's `FormData` takes a file descriptor where the DOM's takes a `Blob`. */
@@ -30,7 +33,7 @@ function getModelPath(url: string) {
 }
 
 function getDocumentPath(name: string) {
-  return `${DOCUMENT_DIRECTORY}/${sanitizeFileName(name)}`;
+  return `${USER_FILE_DIRECTORY}/${sanitizeFileName(name)}`;
 }
 
 async function findCachedModel(url: string) {
@@ -74,20 +77,20 @@ export function createFilesService(): FilesService {
     },
 
     async downloadDocument({ url, headers, name, mimeType }) {
-      await mkdir(DOCUMENT_DIRECTORY);
+      await mkdir(USER_FILE_DIRECTORY);
       const path = getDocumentPath(name);
       const uri = await downloadAtomically({ url, headers }, path);
       return { uri, name, mimeType };
     },
 
     async writeTextFile({ text, name, mimeType }) {
-      await mkdir(DOCUMENT_DIRECTORY);
+      await mkdir(USER_FILE_DIRECTORY);
       const path = getDocumentPath(name);
       await writeFile(path, text, 'utf8');
       return { uri: convertToFileUri(path), name, mimeType };
     },
 
-    deleteDocuments: () => deleteIfPresent(DOCUMENT_DIRECTORY),
+    deleteUserFiles: () => deleteIfPresent(USER_FILE_DIRECTORY),
 
     async appendToFormData(
       formData: NativeFormData,

@@ -1,17 +1,15 @@
-import { exists, unlink } from '@dr.pogodin/react-native-fs';
-import type { LocalFile } from '../../services/files.service';
+import {
+  CachesDirectoryPath,
+  exists,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
+
+/** Android's share sheet can read only the internal cache directory. */
+export const USER_FILE_DIRECTORY = `${CachesDirectoryPath}/user`;
 
 /** Several libraries return a bare path, which Android takes for a resource name. */
 export function convertToFileUri(pathOrUri: string): string {
   return pathOrUri.startsWith('/') ? `file://${pathOrUri}` : pathOrUri;
-}
-
-export function describeJpegFile(pathOrUri: string): LocalFile {
-  return {
-    uri: convertToFileUri(pathOrUri),
-    name: 'photo.jpg',
-    mimeType: 'image/jpeg',
-  };
 }
 
 /** Keeps only characters that are safe in a path and need no escaping in a URI. */

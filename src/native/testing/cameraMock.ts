@@ -1,4 +1,5 @@
 import { createViewMock } from './createViewMock';
+import { writeFile } from './fileSystemMock';
 
 export const cameraHardware = {
   device: undefined as { hasTorch: boolean } | undefined,
@@ -9,7 +10,10 @@ beforeEach(() => {
 });
 
 const photoOutput = {
-  capturePhotoToFile: async () => ({ filePath: '/cache/photo.jpg' }),
+  async capturePhotoToFile() {
+    await writeFile('/tmp/photo.jpg', 'JPEG');
+    return { filePath: '/tmp/photo.jpg' };
+  },
 };
 
 export const Camera = createViewMock('Camera');

@@ -56,7 +56,8 @@ export async function writeFile(path: string, text: string) {
   byteCountByPath.set(path, text.length);
 }
 
-export async function moveFile(sourcePath: string, destinationPath: string) {
+export async function moveFile(source: string, destinationPath: string) {
+  const sourcePath = source.replace('file://', '');
   const byteCount = byteCountByPath.get(sourcePath);
   if (byteCount === undefined || byteCountByPath.has(destinationPath)) {
     throw new Error(`Cannot move ${sourcePath} to ${destinationPath}`);
