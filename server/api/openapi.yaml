@@ -566,6 +566,8 @@ paths:
       operationId: createCampaign
       tags: [organizer]
       summary: Create a draft
+      parameters:
+        - $ref: '#/components/parameters/CreationKey'
       requestBody:
         required: true
         content:
@@ -679,6 +681,8 @@ paths:
       operationId: createDrop
       tags: [organizer]
       summary: Add a drop
+      parameters:
+        - $ref: '#/components/parameters/CreationKey'
       requestBody:
         required: true
         content:
@@ -756,6 +760,8 @@ paths:
       operationId: createReward
       tags: [organizer]
       summary: Add a reward
+      parameters:
+        - $ref: '#/components/parameters/CreationKey'
       requestBody:
         required: true
         content:
@@ -1055,6 +1061,11 @@ components:
       in: query
       description: The nextCursor of the previous page.
       schema: { type: string, maxLength: 128 }
+    CreationKey:
+      name: Idempotency-Key
+      in: header
+      description: A repeat with the same key updates the record that the first request created.
+      schema: { type: string, minLength: 1, maxLength: 128 }
     IdempotencyKey:
       name: Idempotency-Key
       in: header

@@ -99,5 +99,14 @@ CREATE TABLE rewards (
 );
 CREATE INDEX ON rewards (campaign_id);
 
+-- The campaign, drop or reward that each Idempotency-Key created.
+CREATE TABLE creation_keys (
+    user_id         uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    collection      text NOT NULL,
+    idempotency_key text NOT NULL,
+    record_id       uuid NOT NULL,
+    PRIMARY KEY (user_id, collection, idempotency_key)
+);
+
 -- +goose Down
-DROP TABLE rewards, quiz_questions, drop_revisions, drops, campaigns;
+DROP TABLE creation_keys, rewards, quiz_questions, drop_revisions, drops, campaigns;

@@ -10,6 +10,7 @@ import { createPagingOptions } from './pagination';
 import { staleTimes } from './queryClient';
 import { queryKeys } from './queryKeys';
 import type { Campaign, Schemas } from './types';
+import { useCreationHeader } from './useCreationHeader';
 
 const campaignListsKey = [...queryKeys.organizer, 'campaigns'];
 
@@ -80,13 +81,14 @@ function useCampaignMutation<Variables = void>(
 /** Creates a draft, or updates the campaign `id`. */
 export function useSaveCampaignMutation(id?: string) {
   const api = useApi();
+  const header = useCreationHeader();
   return useCampaignMutation((body: Schemas['CampaignCreation']) =>
     id
       ? api.PATCH('/organizer/campaigns/{id}', {
           params: { path: { id } },
           body,
         })
-      : api.POST('/organizer/campaigns', { body }),
+      : api.POST('/organizer/campaigns', { params: { header }, body }),
   );
 }
 

@@ -7,6 +7,7 @@ import { queryKeys } from './queryKeys';
 import type { Drop, Schemas } from './types';
 import { updateCachedData } from './updateCachedData';
 import { upsertItem } from './upsertItem';
+import { useCreationHeader } from './useCreationHeader';
 
 function getDropsKey(campaignId: string) {
   return [...queryKeys.organizerCampaign(campaignId), 'drops'];
@@ -53,6 +54,7 @@ function useDropMutation<Variables>(
 /** Creates a drop, or updates the drop `dropId`. */
 export function useSaveDropMutation(campaignId: string, dropId?: string) {
   const api = useApi();
+  const header = useCreationHeader();
   return useDropMutation(campaignId, (body: Schemas['DropCreation']) =>
     dropId
       ? api.PATCH('/organizer/drops/{id}', {
@@ -60,7 +62,7 @@ export function useSaveDropMutation(campaignId: string, dropId?: string) {
           body,
         })
       : api.POST('/organizer/campaigns/{id}/drops', {
-          params: { path: { id: campaignId } },
+          params: { path: { id: campaignId }, header },
           body,
         }),
   );

@@ -8,6 +8,7 @@ import { createRewardsQuery } from './rewards';
 import type { Reward, Schemas } from './types';
 import { updateCachedData } from './updateCachedData';
 import { upsertItem } from './upsertItem';
+import { useCreationHeader } from './useCreationHeader';
 
 /** Polls the stock, because an admin gets no live events of another organizer's campaign. */
 export function useOrganizerRewardsQuery(campaignId: string) {
@@ -20,6 +21,7 @@ export function useOrganizerRewardsQuery(campaignId: string) {
 /** Creates a reward, or updates the reward `rewardId`. */
 export function useSaveRewardMutation(campaignId: string, rewardId?: string) {
   const api = useApi();
+  const header = useCreationHeader();
   const queryClient = useQueryClient();
   const refetchCampaign = useRefetchOrganizerCampaign(campaignId);
   return useMutation({
@@ -31,7 +33,7 @@ export function useSaveRewardMutation(campaignId: string, rewardId?: string) {
               body,
             })
           : api.POST('/organizer/campaigns/{id}/rewards', {
-              params: { path: { id: campaignId } },
+              params: { path: { id: campaignId }, header },
               body,
             }),
       ),

@@ -12,6 +12,7 @@ import (
 	"perambo.app/server/internal/account"
 	"perambo.app/server/internal/apperror"
 	"perambo.app/server/internal/geo"
+	"perambo.app/server/internal/idempotency"
 	"perambo.app/server/internal/ledger"
 	"perambo.app/server/internal/model"
 	"perambo.app/server/internal/patch"
@@ -35,6 +36,8 @@ type Input struct {
 	CoverImageURL      *string
 	PickupInstructions *string
 	RulesText          *string
+	// IdempotencyKey turns a repeated Create into an Update of the first record.
+	IdempotencyKey *string
 }
 
 // Create saves a draft that caller owns.
@@ -52,12 +55,18 @@ func (s *Service) Create(ctx context.Context, caller model.User, input Input) (m
 		if err := account.LockAgainstDeletion(tx, caller.ID); err != nil {
 			return err
 		}
+		if err := idempotency.ReserveKey(tx, caller.ID, "campaigns", input.IdempotencyKey, defaults.ID); err != nil {
+			return err
+		}
 		if created, err = s.buildEdited(tx, caller, defaults, input); err != nil {
 			return err
 		}
 		created.AreaName = areaName
 		return wrapSaveError(tx.Create(&created).Error)
 	})
+	if repeat, isRepeat := errors.AsType[idempotency.RepeatError](err); isRepeat {
+		return s.Update(ctx, caller, repeat.ID, input)
+	}
 	if err != nil {
 		return model.Campaign{}, err
 	}

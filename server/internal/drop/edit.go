@@ -25,6 +25,8 @@ type Input struct {
 	OverlayURL *string
 	IsActive   *bool
 	Questions  *[]QuestionInput
+	// IdempotencyKey turns a repeated Create into an Update of the first record.
+	IdempotencyKey *string
 }
 
 // saveEdit applies input to current, validates the result and inserts or updates it.

@@ -4,6 +4,7 @@ package drop
 import (
 	"cmp"
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -16,6 +17,7 @@ import (
 	"perambo.app/server/internal/clock"
 	"perambo.app/server/internal/database"
 	"perambo.app/server/internal/database/batch"
+	"perambo.app/server/internal/idempotency"
 	"perambo.app/server/internal/ledger"
 	"perambo.app/server/internal/media"
 	"perambo.app/server/internal/model"
@@ -50,9 +52,15 @@ func (s *Service) Create(ctx context.Context, caller model.User, campaignID uuid
 			return err
 		}
 		defaults := model.Drop{ID: ledger.NewID(), CampaignID: campaignID, RadiusM: model.DefaultDropRadiusM, CreatedAt: s.clock.Now()}
+		if err := idempotency.ReserveKey(tx, caller.ID, "drops/"+campaignID.String(), input.IdempotencyKey, defaults.ID); err != nil {
+			return err
+		}
 		created, err = s.saveEdit(tx, caller, parent, Details{Drop: defaults}, input)
 		return err
 	})
+	if repeat, isRepeat := errors.AsType[idempotency.RepeatError](err); isRepeat {
+		return s.Update(ctx, caller, repeat.ID, input)
+	}
 	return created, err
 }
 

@@ -34,11 +34,12 @@ func (h *handlers) GetOrganizerCampaign(c fiber.Ctx, id api.ID) error {
 	return c.JSON(h.toCampaign(found))
 }
 
-func (h *handlers) CreateCampaign(c fiber.Ctx) error {
+func (h *handlers) CreateCampaign(c fiber.Ctx, params api.CreateCampaignParams) error {
 	input, err := decodeCampaignInput(c)
 	if err != nil {
 		return err
 	}
+	input.IdempotencyKey = params.IdempotencyKey
 	created, err := h.Campaigns.Create(c.Context(), getUser(c), input)
 	if err != nil {
 		return err

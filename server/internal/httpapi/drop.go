@@ -16,11 +16,12 @@ func (h *handlers) ListOrganizerDrops(c fiber.Ctx, id api.ID) error {
 	return c.JSON(api.DropList{Items: mapItems(drops, h.toOrganizerDrop)})
 }
 
-func (h *handlers) CreateDrop(c fiber.Ctx, id api.ID) error {
+func (h *handlers) CreateDrop(c fiber.Ctx, id api.ID, params api.CreateDropParams) error {
 	input, err := decodeDropInput(c)
 	if err != nil {
 		return err
 	}
+	input.IdempotencyKey = params.IdempotencyKey
 	created, err := h.Drops.Create(c.Context(), getUser(c), id, input)
 	if err != nil {
 		return err

@@ -15,11 +15,12 @@ func (h *handlers) ListRewards(c fiber.Ctx, id api.ID) error {
 	return c.JSON(api.RewardList{Items: mapItems(offers, h.toReward)})
 }
 
-func (h *handlers) CreateReward(c fiber.Ctx, id api.ID) error {
+func (h *handlers) CreateReward(c fiber.Ctx, id api.ID, params api.CreateRewardParams) error {
 	input, err := decodeRewardInput(c)
 	if err != nil {
 		return err
 	}
+	input.IdempotencyKey = params.IdempotencyKey
 	created, err := h.Rewards.Create(c.Context(), getUser(c), id, input)
 	if err != nil {
 		return err

@@ -56,6 +56,9 @@ func validateParameters(c fiber.Ctx, parameters openapi3.Parameters) error {
 			}
 			value = c.Query(parameter.Name)
 		case openapi3.ParameterInHeader:
+			if !parameter.Required && !c.HasHeader(parameter.Name) {
+				continue
+			}
 			value = c.Get(parameter.Name)
 		default:
 			continue

@@ -16,6 +16,7 @@ import (
 	"perambo.app/server/internal/database"
 	"perambo.app/server/internal/database/batch"
 	"perambo.app/server/internal/demo"
+	"perambo.app/server/internal/idempotency"
 	"perambo.app/server/internal/ledger"
 	"perambo.app/server/internal/media"
 	"perambo.app/server/internal/model"
@@ -37,6 +38,8 @@ type Input struct {
 	Stock          *int
 	PerPlayerLimit *int
 	ExpiresAt      *time.Time
+	// IdempotencyKey turns a repeated Create into an Update of the first record.
+	IdempotencyKey *string
 }
 
 // Offer is a reward on display. A symbolic one belongs to the demo and cannot be claimed.
@@ -100,11 +103,17 @@ func (s *Service) Create(ctx context.Context, caller model.User, campaignID uuid
 			return apperror.Invalid("reward_limit_reached", "a campaign holds at most %d rewards", MaxCountPerCampaign)
 		}
 		defaults := model.Reward{ID: ledger.NewID(), CampaignID: campaignID, CreatedAt: s.clock.Now()}
+		if err := idempotency.ReserveKey(tx, caller.ID, "rewards/"+campaignID.String(), input.IdempotencyKey, defaults.ID); err != nil {
+			return err
+		}
 		if created, err = s.buildEdited(tx, caller, parent, defaults, input); err != nil {
 			return err
 		}
 		return tx.Create(&created.Reward).Error
 	})
+	if repeat, isRepeat := errors.AsType[idempotency.RepeatError](err); isRepeat {
+		return s.Update(ctx, caller, repeat.ID, input)
+	}
 	return created, err
 }
 
