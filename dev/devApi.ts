@@ -8,7 +8,7 @@ export interface TestLogin {
   role?: Schemas['Role'];
 }
 
-export interface Mail {
+interface Mail {
   to: string;
   subject: string;
   text: string;

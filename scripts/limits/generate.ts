@@ -20,14 +20,16 @@ interface Schema {
 
 /** Returns the limits of each schema that has any. An object's are nested by property. */
 function collectLimits(schemas: Record<string, Schema>): object {
-  const entries = Object.entries(schemas).map(([name, schema]) => [
-    name,
-    schema.properties
-      ? collectLimits(schema.properties)
-      : Object.fromEntries(
-          Object.entries(schema).filter(([key]) => LIMIT_KEYWORDS.has(key)),
-        ),
-  ]);
+  const entries = Object.entries(schemas).map(
+    ([name, schema]): [string, object] => [
+      name,
+      schema.properties
+        ? collectLimits(schema.properties)
+        : Object.fromEntries(
+            Object.entries(schema).filter(([key]) => LIMIT_KEYWORDS.has(key)),
+          ),
+    ],
+  );
   return Object.fromEntries(
     entries.filter(([, limits]) => Object.keys(limits).length > 0),
   );

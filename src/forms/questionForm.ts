@@ -3,7 +3,7 @@ import { limits } from '../api/limits.gen';
 import type { Question, Schemas } from '../api/types';
 import type { FieldRules } from './fieldRules';
 
-export interface OptionValues {
+interface OptionValues {
   imageUrl: string;
   label: string;
   isCorrect: boolean;

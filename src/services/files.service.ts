@@ -14,14 +14,14 @@ export interface ModelDownloadOptions {
   signal?: AbortSignal;
 }
 
-export interface DocumentDownloadRequest {
+interface DocumentDownloadRequest {
   url: string;
   headers: Record<string, string>;
   name: string;
   mimeType: string;
 }
 
-export interface TextFileRequest {
+interface TextFileRequest {
   text: string;
   name: string;
   mimeType: string;

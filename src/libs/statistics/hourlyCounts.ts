@@ -5,7 +5,7 @@ import { HOUR_MS } from '../units';
 const QUARTER_HOUR_MS = HOUR_MS / 4;
 const MIN_HOUR_COUNT = 12;
 
-export interface HourlyCount {
+interface HourlyCount {
   /** The start of the hour, in epoch milliseconds. */
   time: number;
   count: number;
