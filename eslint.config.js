@@ -1,7 +1,7 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 const importPlugin = require('eslint-plugin-import');
 
-const testFiles = ['**/*.test.{js,ts,tsx}', '**/{__mocks__,testing}/**'];
+const testFiles = ['**/*.test.{js,ts,tsx}', '**/{__mocks__,__tests__}/**'];
 
 const deviceLibraries = {
   group: [

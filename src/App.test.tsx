@@ -5,14 +5,16 @@ import {
   buildMembership,
   buildRedemption,
   buildUser,
-} from './testing/fixtures';
-import { buildProblem, failConnection } from './testing/mockApi';
-import { pressButton } from './testing/pressButton';
-import { renderApp } from './testing/renderApp';
+} from './__tests__/fixtures';
+import { buildProblem, failConnection } from './__tests__/mockApi';
+import { pressButton } from './__tests__/pressButton';
+import { renderApp } from './__tests__/renderApp';
 
 const SIGN_IN_URL = 'https://perambo.test/sign-in?token=link-token';
 const campaign = buildCampaign();
 const otherSession = { token: 'other', user: buildUser({ id: 'user-2' }) };
+
+beforeEach(() => jest.useFakeTimers());
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -1,8 +1,8 @@
-import '../../src/native/testing/mockNativeLibraries';
+import '../../src/native/__tests__/mockNativeLibraries';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createNativeServices } from '../../src/native/createNativeServices';
-import { buildUser } from '../../src/testing/fixtures';
-import { createEnvironment } from '../../src/testing/renderWithProviders';
+import { buildUser } from '../../src/__tests__/fixtures';
+import { createEnvironment } from '../../src/__tests__/renderWithProviders';
 import { restoreStores } from '../../src/stores/stores';
 import * as devApi from '../devApi';
 import { createDevServices } from './createDevServices';

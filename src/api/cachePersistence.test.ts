@@ -4,7 +4,7 @@ import {
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 import { createMemoryStorage } from '../../dev/fakes/storage';
-import { buildDrop } from '../testing/fixtures';
+import { buildDrop } from '../__tests__/fixtures';
 import { createCachePersister, createPersistOptions } from './cachePersistence';
 import { NetworkError } from './errors';
 import { queryKeys } from './queryKeys';

@@ -1,11 +1,11 @@
 import { act } from '@testing-library/react-native';
 import { createMemoryStorage } from '../../dev/fakes/storage';
-import { buildRedemption, buildReward, buildUser } from '../testing/fixtures';
-import { buildProblem, failConnection } from '../testing/mockApi';
+import { buildRedemption, buildReward, buildUser } from '../__tests__/fixtures';
+import { buildProblem, failConnection } from '../__tests__/mockApi';
 import {
   renderHookWithProviders,
   type EnvironmentOptions,
-} from '../testing/renderWithProviders';
+} from '../__tests__/renderWithProviders';
 import { useClaimMutation } from './claims';
 
 const CLAIM = 'POST /rewards/reward-1/claim';

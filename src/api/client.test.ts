@@ -8,7 +8,7 @@ import {
   mockApi,
   type MockRoutes,
   type RecordedRequest,
-} from '../testing/mockApi';
+} from '../__tests__/mockApi';
 import { createApiClient, readBody } from './client';
 import {
   getDuplicateResult,

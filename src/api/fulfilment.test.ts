@@ -1,10 +1,10 @@
 import { act } from '@testing-library/react-native';
-import { buildFulfilledRedemption } from '../testing/buildFulfilledRedemption';
-import { buildProblem, failConnection } from '../testing/mockApi';
+import { buildFulfilledRedemption } from '../__tests__/buildFulfilledRedemption';
+import { buildProblem, failConnection } from '../__tests__/mockApi';
 import {
   renderHookWithProviders,
   type EnvironmentOptions,
-} from '../testing/renderWithProviders';
+} from '../__tests__/renderWithProviders';
 import { useFulfilMutation, useUndoFulfilmentMutation } from './fulfilment';
 import type { Redemption } from './types';
 

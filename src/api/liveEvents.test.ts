@@ -1,4 +1,4 @@
-import { mockSockets } from '../testing/mockSockets';
+import { mockSockets } from '../__tests__/mockSockets';
 import {
   connectLiveEvents,
   MAX_RECONNECT_DELAY_MS,

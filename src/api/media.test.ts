@@ -1,7 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { createFakeFile } from '../../dev/fakes/files';
-import { buildProblem } from '../testing/mockApi';
-import { renderHookWithProviders } from '../testing/renderWithProviders';
+import { buildProblem } from '../__tests__/mockApi';
+import { renderHookWithProviders } from '../__tests__/renderWithProviders';
 import { useUploadMediaMutation } from './media';
 import { UPLOAD_IDLE_TIMEOUT_MS } from './postFormData';
 

@@ -1,8 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { act, waitFor } from '@testing-library/react-native';
-import { buildCampaign, buildMembership } from '../testing/fixtures';
-import type { RecordedRequest } from '../testing/mockApi';
-import { renderHookWithProviders } from '../testing/renderWithProviders';
+import { buildCampaign, buildMembership } from '../__tests__/fixtures';
+import type { RecordedRequest } from '../__tests__/mockApi';
+import { renderHookWithProviders } from '../__tests__/renderWithProviders';
 import {
   useMembershipQuery,
   useMembershipsQuery,

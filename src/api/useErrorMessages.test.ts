@@ -1,5 +1,5 @@
-import { buildUser } from '../testing/fixtures';
-import { renderHookWithProviders } from '../testing/renderWithProviders';
+import { buildUser } from '../__tests__/fixtures';
+import { renderHookWithProviders } from '../__tests__/renderWithProviders';
 import { ApiError, NetworkError } from './errors';
 import type { ErrorCode, User } from './types';
 import { useErrorMessages } from './useErrorMessages';

@@ -1,15 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 import type { QueuedCompletion } from '../stores/completionQueueStore';
-import { advanceTimers } from '../testing/advanceTimers';
-import { buildQueuedCompletion } from '../testing/buildQueuedCompletion';
+import { advanceTimers } from '../__tests__/advanceTimers';
+import { buildQueuedCompletion } from '../__tests__/buildQueuedCompletion';
 import {
   buildProblem,
   failConnection,
   type MockRoutes,
-} from '../testing/mockApi';
-import { AWARD, COMPLETE_ROUTE } from '../testing/renderHunt';
-import { renderHookWithProviders } from '../testing/renderWithProviders';
-import { setAppState } from '../testing/setAppState';
+} from '../__tests__/mockApi';
+import { AWARD, COMPLETE_ROUTE } from '../__tests__/renderHunt';
+import { renderHookWithProviders } from '../__tests__/renderWithProviders';
+import { setAppState } from '../__tests__/setAppState';
 import {
   computeReplayDelayMs,
   useCompletionReplay,

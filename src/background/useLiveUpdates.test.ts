@@ -1,8 +1,8 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { useMembershipsQuery } from '../api/memberships';
-import { mockSockets } from '../testing/mockSockets';
-import { renderHookWithProviders } from '../testing/renderWithProviders';
-import { setAppState } from '../testing/setAppState';
+import { mockSockets } from '../__tests__/mockSockets';
+import { renderHookWithProviders } from '../__tests__/renderWithProviders';
+import { setAppState } from '../__tests__/setAppState';
 import { useLiveUpdates } from './useLiveUpdates';
 
 const ROUTE = 'GET /me/memberships';

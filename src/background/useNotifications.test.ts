@@ -7,8 +7,8 @@ import {
   buildMembership,
   buildRedemption,
   buildUser,
-} from '../testing/fixtures';
-import { renderHookWithProviders } from '../testing/renderWithProviders';
+} from '../__tests__/fixtures';
+import { renderHookWithProviders } from '../__tests__/renderWithProviders';
 import { useNotifications } from './useNotifications';
 
 const startsAt = '2098-06-12T18:00:00Z';

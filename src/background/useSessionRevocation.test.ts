@@ -1,11 +1,11 @@
 import { act } from '@testing-library/react-native';
 import { useSignOut } from '../api/signIn';
 import { restoreStores } from '../stores/stores';
-import { buildProblem, failConnection } from '../testing/mockApi';
+import { buildProblem, failConnection } from '../__tests__/mockApi';
 import {
   renderHookWithProviders,
   type EnvironmentOptions,
-} from '../testing/renderWithProviders';
+} from '../__tests__/renderWithProviders';
 import { useSessionRevocation } from './useSessionRevocation';
 
 const SIGN_OUT = 'POST /auth/sign-out';

@@ -2,9 +2,9 @@ import { act } from '@testing-library/react-native';
 import type { User } from '../api/types';
 import type { Settings } from '../stores/preferencesStore';
 import { useSettings } from '../stores/useSettings';
-import { buildUser } from '../testing/fixtures';
-import { failConnection, type RecordedRequest } from '../testing/mockApi';
-import { renderHookWithProviders } from '../testing/renderWithProviders';
+import { buildUser } from '../__tests__/fixtures';
+import { failConnection, type RecordedRequest } from '../__tests__/mockApi';
+import { renderHookWithProviders } from '../__tests__/renderWithProviders';
 import { SETTINGS_RETRY_DELAY_MS, useSettingsSync } from './useSettingsSync';
 
 const ROUTE = 'PATCH /me';

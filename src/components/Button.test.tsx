@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Button } from './Button';
-import { renderComponent } from './testing/renderComponent';
+import { renderComponent } from './__tests__/renderComponent';
 
 it('calls onPress without the press event', () => {
   const onPress = jest.fn();

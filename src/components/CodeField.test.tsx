@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { CodeField } from './CodeField';
-import { renderComponent } from './testing/renderComponent';
+import { renderComponent } from './__tests__/renderComponent';
 
 function typeCode(previousCode: string, text: string) {
   const handlers = { onChangeText: jest.fn(), onComplete: jest.fn() };

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ConfirmDialog } from './ConfirmDialog';
-import { renderComponent } from './testing/renderComponent';
+import { renderComponent } from './__tests__/renderComponent';
 
 function renderDialog(loading: boolean) {
   const handlers = { onConfirm: jest.fn(), onCancel: jest.fn() };

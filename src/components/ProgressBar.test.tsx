@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { ProgressBar } from './ProgressBar';
-import { renderComponent } from './testing/renderComponent';
+import { renderComponent } from './__tests__/renderComponent';
 
 it.each([
   [90, 100, 90],

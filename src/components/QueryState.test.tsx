@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { NetworkError } from '../api/errors';
-import { renderWithProviders } from '../testing/renderWithProviders';
+import { renderWithProviders } from '../__tests__/renderWithProviders';
 import { QueryState } from './QueryState';
 import { Text } from './Text';
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { SegmentedControl } from './SegmentedControl';
-import { renderComponent } from './testing/renderComponent';
+import { renderComponent } from './__tests__/renderComponent';
 
 const options = [
   { value: 'en', label: 'EN' },

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { TextField } from './TextField';
-import { renderComponent } from './testing/renderComponent';
+import { renderComponent } from './__tests__/renderComponent';
 
 it('replaces the hint with the error', () => {
   renderComponent(

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { buildCampaign, buildUser } from '../testing/fixtures';
+import { buildCampaign, buildUser } from '../__tests__/fixtures';
 import {
   createCampaignSchema,
   getCampaignValues,
@@ -7,7 +7,7 @@ import {
   suggestSlug,
   type CampaignValues,
 } from './campaignForm';
-import { collectErrors, rules } from './testing/parseForm';
+import { collectErrors, rules } from './__tests__/parseForm';
 
 const NOW = Date.parse('2030-06-01T12:20:00Z');
 const schema = createCampaignSchema(rules, NOW);

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
-import { buildCampaign, buildDrop } from '../testing/fixtures';
+import { buildCampaign, buildDrop } from '../__tests__/fixtures';
 import { createDropSchema, getDropValues, type DropValues } from './dropForm';
 import { getNewQuestionValues, type QuestionValues } from './questionForm';
-import { collectErrors, rules } from './testing/parseForm';
+import { collectErrors, rules } from './__tests__/parseForm';
 
 const schema = createDropSchema(rules, buildCampaign({ radiusKm: 2 }));
 const values = getDropValues(buildDrop({ lat: 38.7137, lng: -9.1379 }));

@@ -1,11 +1,11 @@
 import * as v from 'valibot';
-import { buildCampaign, buildReward } from '../testing/fixtures';
+import { buildCampaign, buildReward } from '../__tests__/fixtures';
 import {
   createRewardSchema,
   getRewardValues,
   type RewardValues,
 } from './rewardForm';
-import { collectErrors, rules } from './testing/parseForm';
+import { collectErrors, rules } from './__tests__/parseForm';
 
 const NOW = Date.parse('2030-06-01T12:00:00Z');
 const campaign = buildCampaign();

@@ -1,8 +1,8 @@
-import './testing/mockNativeLibraries';
+import './__tests__/mockNativeLibraries';
 import { render, screen } from '@testing-library/react-native';
 import { createNativeServices } from './createNativeServices';
-import { MAP_CENTER } from './testing/mapFixtures';
-import { setBuildVariables } from './testing/platform';
+import { MAP_CENTER } from './__tests__/mapFixtures';
+import { setBuildVariables } from './__tests__/platform';
 
 it('mounts no native map without a Maps key, which would crash', () => {
   setBuildVariables({});

@@ -1,7 +1,7 @@
-import './testing/mockNativeLibraries';
+import './__tests__/mockNativeLibraries';
 import { createLocationService } from './location';
-import Geolocation, { gps } from './testing/geolocationMock';
-import { setPlatform } from './testing/platform';
+import Geolocation, { gps } from './__tests__/geolocationMock';
+import { setPlatform } from './__tests__/platform';
 
 const DISABLED_MESSAGE =
   'Location not available (FusedLocationProvider/settings).';

@@ -1,7 +1,7 @@
-import './testing/mockNativeLibraries';
-import { setAppState } from '../testing/setAppState';
+import './__tests__/mockNativeLibraries';
+import { setAppState } from '../__tests__/setAppState';
 import { createNetworkService } from './network';
-import { emitConnection } from './testing/netInfoMock';
+import { emitConnection } from './__tests__/netInfoMock';
 
 it('reports only changes, and treats an unknown state as online', () => {
   const listener = jest.fn();

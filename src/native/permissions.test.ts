@@ -1,12 +1,12 @@
-import './testing/mockNativeLibraries';
+import './__tests__/mockNativeLibraries';
 import { createPermissionsService } from './permissions';
 import {
   PERMISSIONS,
   request,
   requestLocationAccuracy,
   systemPermissions,
-} from './testing/permissionsMock';
-import { PLATFORMS, setPlatform } from './testing/platform';
+} from './__tests__/permissionsMock';
+import { PLATFORMS, setPlatform } from './__tests__/platform';
 
 const { ANDROID, IOS } = PERMISSIONS;
 

@@ -1,4 +1,4 @@
-import './testing/mockNativeLibraries';
+import './__tests__/mockNativeLibraries';
 import {
   keepLocalCopy,
   pick,
@@ -6,8 +6,8 @@ import {
 } from '@react-native-documents/picker';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { pickersService } from './pickers';
-import { fileSystem } from './testing/fileSystemMock';
-import { createNativeError } from './testing/platform';
+import { fileSystem } from './__tests__/fileSystemMock';
+import { createNativeError } from './__tests__/platform';
 
 describe('pickImage', () => {
   it('resolves with null when cancelled', async () => {

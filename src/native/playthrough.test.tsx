@@ -1,17 +1,21 @@
-import './testing/mockNativeLibraries';
+import './__tests__/mockNativeLibraries';
 import { clearAllMockStorages } from '@react-native-async-storage/async-storage/jest';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../App';
-import { buildDrop, buildMembership, buildUser } from '../testing/fixtures';
-import { createEnvironment } from '../testing/renderWithProviders';
+import { buildDrop, buildMembership, buildUser } from '../__tests__/fixtures';
+import { createEnvironment } from '../__tests__/renderWithProviders';
 import { createNativeServices } from './createNativeServices';
-import { gps } from './testing/geolocationMock';
-import { advanceTimers } from '../testing/advanceTimers';
-import { PLATFORMS, setBuildVariables, setPlatform } from './testing/platform';
+import { gps } from './__tests__/geolocationMock';
+import { advanceTimers } from '../__tests__/advanceTimers';
+import {
+  PLATFORMS,
+  setBuildVariables,
+  setPlatform,
+} from './__tests__/platform';
 import {
   getArAvailability,
   ViroTrackingStateConstants,
-} from './testing/viroMock';
+} from './__tests__/viroMock';
 import { TEARDOWN_DELAY_MS } from './useExclusiveSession';
 
 const DROP = buildDrop({ title: 'Golden boot', coins: 20 });

@@ -1,7 +1,7 @@
-import './testing/mockNativeLibraries';
+import './__tests__/mockNativeLibraries';
 import { createPushService } from './push';
-import notifee, { EventType, scheduledIds } from './testing/notifeeMock';
-import { setPlatform } from './testing/platform';
+import notifee, { EventType, scheduledIds } from './__tests__/notifeeMock';
+import { setPlatform } from './__tests__/platform';
 
 const MESSAGE = {
   id: 'friend',

@@ -1,11 +1,11 @@
-import './testing/mockNativeLibraries';
+import './__tests__/mockNativeLibraries';
 import { createMemoryStorage } from '../../dev/fakes/storage';
 import { createSecureStorage } from './secureStorage';
 import {
   ACCESSIBLE,
   passwordByService,
   setGenericPassword,
-} from './testing/keychainMock';
+} from './__tests__/keychainMock';
 
 it('keeps an item across a restart', async () => {
   const storage = createMemoryStorage();

@@ -1,4 +1,4 @@
-import './testing/mockNativeLibraries';
+import './__tests__/mockNativeLibraries';
 import Share from 'react-native-share';
 import { shareService } from './share';
 

@@ -1,6 +1,6 @@
-import './testing/mockNativeLibraries';
+import './__tests__/mockNativeLibraries';
 import { renderHook } from '@testing-library/react-native';
-import { advanceTimers } from '../testing/advanceTimers';
+import { advanceTimers } from '../__tests__/advanceTimers';
 import { TEARDOWN_DELAY_MS, useExclusiveSession } from './useExclusiveSession';
 
 function renderSession(isRequested = true) {

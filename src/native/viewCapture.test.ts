@@ -1,7 +1,7 @@
-import './testing/mockNativeLibraries';
+import './__tests__/mockNativeLibraries';
 import { captureRef } from 'react-native-view-shot';
 import { createFilesService } from './files/files';
-import { fileSystem, writeFile } from './testing/fileSystemMock';
+import { fileSystem, writeFile } from './__tests__/fileSystemMock';
 import { viewCaptureService } from './viewCapture';
 
 async function captureView(libraryResult: string) {

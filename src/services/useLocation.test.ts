@@ -1,8 +1,8 @@
 import { act } from '@testing-library/react-native';
-import { buildFix } from '../libs/geo/testing/fixes';
-import { advanceTimers } from '../testing/advanceTimers';
-import { renderHookWithProviders } from '../testing/renderWithProviders';
-import { setAppState } from '../testing/setAppState';
+import { buildFix } from '../libs/geo/__tests__/fixes';
+import { advanceTimers } from '../__tests__/advanceTimers';
+import { renderHookWithProviders } from '../__tests__/renderWithProviders';
+import { setAppState } from '../__tests__/setAppState';
 import type { LocationListener } from './location.service';
 import { useLocation } from './useLocation';
 

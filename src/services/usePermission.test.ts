@@ -1,6 +1,6 @@
 import { act, waitFor } from '@testing-library/react-native';
-import { renderHookWithProviders } from '../testing/renderWithProviders';
-import { setAppState } from '../testing/setAppState';
+import { renderHookWithProviders } from '../__tests__/renderWithProviders';
+import { setAppState } from '../__tests__/setAppState';
 import type {
   PermissionsService,
   PermissionStatus,

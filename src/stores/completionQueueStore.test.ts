@@ -1,5 +1,5 @@
 import { createMemoryStorage } from '../../dev/fakes/storage';
-import { buildQueuedCompletion } from '../testing/buildQueuedCompletion';
+import { buildQueuedCompletion } from '../__tests__/buildQueuedCompletion';
 import { createCompletionQueueStore } from './completionQueueStore';
 
 const FIRST = buildQueuedCompletion();

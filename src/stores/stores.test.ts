@@ -1,5 +1,5 @@
 import { createMemoryStorage } from '../../dev/fakes/storage';
-import { buildUser } from '../testing/fixtures';
+import { buildUser } from '../__tests__/fixtures';
 import { restoreStores } from './stores';
 
 const user = buildUser({ locale: 'pt' });

@@ -3,7 +3,7 @@ import {
   computeDistanceM,
   sortByDistance,
 } from './distance';
-import { vectors } from './testing/distance-vectors.json';
+import { vectors } from './__tests__/distance-vectors.json';
 
 const ORIGIN = { lat: 0, lng: 0 };
 

@@ -1,5 +1,5 @@
 import { isFixFresh, isFixInRange } from './range';
-import { buildFix, TARGET } from './testing/fixes';
+import { buildFix, TARGET } from './__tests__/fixes';
 
 it.each([
   { distanceM: 39.9, accuracyM: 50, expected: true },

@@ -2,8 +2,8 @@ import { offsetPosition } from '../../../dev/offsetPosition';
 import type { LocationFix } from '../../services/location.service';
 import { isFixFresh, isFixInRange } from './range';
 import { INITIAL_RANGE_STATE, updateRangeState } from './rangeHolds';
-import { buildFix, TARGET } from './testing/fixes';
-import { addGpsNoise } from './testing/simulateWalk';
+import { buildFix, TARGET } from './__tests__/fixes';
+import { addGpsNoise } from './__tests__/simulateWalk';
 
 /** Returns, for each fix, the fix that a completion would send, if Play is enabled. */
 function replayFixes(fixes: LocationFix[]) {

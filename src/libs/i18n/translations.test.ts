@@ -4,7 +4,7 @@ import {
   collectKeys,
   flattenEntries,
   PLURAL_SUFFIX,
-} from './testing/resourceKeys';
+} from './__tests__/resourceKeys';
 
 /** Maps each key, without its plural suffix, to the sorted set of placeholders and tags in its forms. */
 function collectPlaceholders(resources: object): Record<string, string[]> {

@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { en } from './en';
-import { collectKeys, PLURAL_SUFFIX } from './testing/resourceKeys';
+import { collectKeys, PLURAL_SUFFIX } from './__tests__/resourceKeys';
 
-const TEST_OR_RESOURCE_PATH = /\.test\.|testing|__tests__|i18n\/(en|pt)\//;
+const TEST_OR_RESOURCE_PATH = /\.test\.|__tests__|i18n\/(en|pt)\//;
 const KEY_LITERAL = /['"`](?:\w+:)?((?:[\w.]|\$\{[^}]+\})+)['"`]/g;
 const PLACEHOLDER = /\$\{[^}]+\}/g;
 

@@ -1,4 +1,4 @@
-import { buildCampaign } from '../../testing/fixtures';
+import { buildCampaign } from '../../__tests__/fixtures';
 import { getCampaignPhase } from './campaignPhase';
 
 const campaign = buildCampaign({

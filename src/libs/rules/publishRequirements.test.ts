@@ -1,4 +1,4 @@
-import { buildCampaign } from '../../testing/fixtures';
+import { buildCampaign } from '../../__tests__/fixtures';
 import { getPublishRequirements } from './publishRequirements';
 
 const endsAt = '2030-06-01T12:00:00Z';

@@ -2,7 +2,7 @@ import {
   buildCampaign,
   buildRedemption,
   buildReward,
-} from '../../testing/fixtures';
+} from '../../__tests__/fixtures';
 import {
   getClaimDeadline,
   getRedemptionStatus,

@@ -1,9 +1,9 @@
-import '../testing/mockNativeLibraries';
+import '../__tests__/mockNativeLibraries';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { fixedColors } from '../../libs/theme';
 import type { ArSceneProps } from '../../services/ar.service';
-import { advanceTimers } from '../../testing/advanceTimers';
-import { ViroTrackingStateConstants } from '../testing/viroMock';
+import { advanceTimers } from '../../__tests__/advanceTimers';
+import { ViroTrackingStateConstants } from '../__tests__/viroMock';
 import { TEARDOWN_DELAY_MS } from '../useExclusiveSession';
 import { ArScene } from './ArScene';
 import { ModelViewer } from './ModelViewer';

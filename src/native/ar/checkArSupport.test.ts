@@ -1,6 +1,6 @@
-import '../testing/mockNativeLibraries';
-import { PLATFORMS, setPlatform } from '../testing/platform';
-import { getArAvailability } from '../testing/viroMock';
+import '../__tests__/mockNativeLibraries';
+import { PLATFORMS, setPlatform } from '../__tests__/platform';
+import { getArAvailability } from '../__tests__/viroMock';
 import { checkArSupport } from './checkArSupport';
 
 async function runCheck() {

@@ -1,12 +1,12 @@
-import '../testing/mockNativeLibraries';
+import '../__tests__/mockNativeLibraries';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import type {
   CameraViewHandle,
   QrScannerProps,
 } from '../../services/camera.service';
-import { cameraHardware, emitCameraFrame } from '../testing/cameraMock';
-import { advanceTimers } from '../../testing/advanceTimers';
+import { cameraHardware, emitCameraFrame } from '../__tests__/cameraMock';
+import { advanceTimers } from '../../__tests__/advanceTimers';
 import { TEARDOWN_DELAY_MS } from '../useExclusiveSession';
 import { CameraView } from './CameraView';
 import { QrScanner } from './QrScanner';

@@ -1,8 +1,8 @@
-import '../testing/mockNativeLibraries';
+import '../__tests__/mockNativeLibraries';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nProvider } from '../../libs/i18n';
-import { setPlatform } from '../testing/platform';
+import { setPlatform } from '../__tests__/platform';
 import { DateTimePicker } from './DateTimePicker';
 
 const MINIMUM_DATE = new Date('2027-06-01T12:00Z');

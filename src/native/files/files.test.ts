@@ -1,7 +1,7 @@
-import '../testing/mockNativeLibraries';
+import '../__tests__/mockNativeLibraries';
 import { CameraRoll } from '@react-native-camera-roll/camera-roll';
 import type { ModelDownloadOptions } from '../../services/files.service';
-import { fileSystem, stopDownload } from '../testing/fileSystemMock';
+import { fileSystem, stopDownload } from '../__tests__/fileSystemMock';
 import { createFilesService } from './files';
 
 const MODEL_URL = 'https://perambo.test/media/troféu.glb?v=2';

@@ -1,13 +1,13 @@
-import '../testing/mockNativeLibraries';
+import '../__tests__/mockNativeLibraries';
 import { authorize, type AuthorizeResult } from 'react-native-app-auth';
 import { createMemoryStorage } from '../../../dev/fakes/storage';
-import { appleAuth, appleAuthAndroid } from '../testing/appleAuthMock';
+import { appleAuth, appleAuthAndroid } from '../__tests__/appleAuthMock';
 import {
   createNativeError,
   PLATFORMS,
   setBuildVariables,
   setPlatform,
-} from '../testing/platform';
+} from '../__tests__/platform';
 import { createIdentityService } from './identity';
 
 const APPLE_TOKENS = { identityToken: 'token', authorizationCode: 'code' };

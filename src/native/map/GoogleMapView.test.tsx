@@ -1,11 +1,11 @@
-import '../testing/mockNativeLibraries';
+import '../__tests__/mockNativeLibraries';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import type { MapViewHandle } from '../../services/map.service';
-import { buildMap, buildPin, MAP_CENTER } from '../testing/mapFixtures';
-import { nativeMap, redrawMarker } from '../testing/mapsMock';
-import { advanceTimers } from '../../testing/advanceTimers';
-import { setBuildVariables } from '../testing/platform';
+import { buildMap, buildPin, MAP_CENTER } from '../__tests__/mapFixtures';
+import { nativeMap, redrawMarker } from '../__tests__/mapsMock';
+import { advanceTimers } from '../../__tests__/advanceTimers';
+import { setBuildVariables } from '../__tests__/platform';
 import { mapStyles } from './mapStyles';
 
 const COORDINATE = { latitude: 38.7, longitude: -9.1 };

@@ -1,8 +1,8 @@
-import '../testing/mockNativeLibraries';
+import '../__tests__/mockNativeLibraries';
 import { render, screen } from '@testing-library/react-native';
-import { buildMap, buildPin, MAP_CENTER } from '../testing/mapFixtures';
-import { Marker } from '../testing/mapsMock';
-import { setBuildVariables } from '../testing/platform';
+import { buildMap, buildPin, MAP_CENTER } from '../__tests__/mapFixtures';
+import { Marker } from '../__tests__/mapsMock';
+import { setBuildVariables } from '../__tests__/platform';
 
 const PIN_COUNT = 2_000;
 const COLUMN_COUNT = 50;

@@ -1,12 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildQueuedCompletion } from '../../testing/buildQueuedCompletion';
-import { buildCampaign, buildUser } from '../../testing/fixtures';
-import { failConnection } from '../../testing/mockApi';
-import { pressButton } from '../../testing/pressButton';
+import { buildQueuedCompletion } from '../../__tests__/buildQueuedCompletion';
+import { buildCampaign, buildUser } from '../../__tests__/fixtures';
+import { failConnection } from '../../__tests__/mockApi';
+import { pressButton } from '../../__tests__/pressButton';
 import {
   renderWithProviders,
   type EnvironmentOptions,
-} from '../../testing/renderWithProviders';
+} from '../../__tests__/renderWithProviders';
 import { useOptionalUser } from '../../stores/StoresContext';
 import { AccountScreen } from './AccountScreen';
 

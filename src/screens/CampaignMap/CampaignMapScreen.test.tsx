@@ -1,20 +1,20 @@
 import { act, screen } from '@testing-library/react-native';
 import { DEFAULT_POSITION } from '../../../dev/fakes/deviceState';
 import { offsetPosition } from '../../../dev/offsetPosition';
-import { advanceTimers } from '../../testing/advanceTimers';
+import { advanceTimers } from '../../__tests__/advanceTimers';
 import {
   buildCampaign,
   buildDrop,
   buildMembership,
-} from '../../testing/fixtures';
-import { buildProblem } from '../../testing/mockApi';
-import { pressButton } from '../../testing/pressButton';
+} from '../../__tests__/fixtures';
+import { buildProblem } from '../../__tests__/mockApi';
+import { pressButton } from '../../__tests__/pressButton';
 import {
   getButton,
   openDropSheet,
   renderHunt,
   type HuntOptions,
-} from '../../testing/renderHunt';
+} from '../../__tests__/renderHunt';
 
 const getPosition = (northM: number) =>
   offsetPosition(DEFAULT_POSITION, { northM });

@@ -1,13 +1,13 @@
-import '../../native/testing/mockNativeLibraries';
+import '../../native/__tests__/mockNativeLibraries';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { DEFAULT_POSITION } from '../../../dev/fakes/deviceState';
 import { offsetPosition } from '../../../dev/offsetPosition';
 import { GoogleMapView } from '../../native/map/GoogleMapView';
-import { Marker } from '../../native/testing/mapsMock';
-import { setBuildVariables } from '../../native/testing/platform';
-import { buildDrop } from '../../testing/fixtures';
-import { renderHunt } from '../../testing/renderHunt';
+import { Marker } from '../../native/__tests__/mapsMock';
+import { setBuildVariables } from '../../native/__tests__/platform';
+import { buildDrop } from '../../__tests__/fixtures';
+import { renderHunt } from '../../__tests__/renderHunt';
 
 const COLUMN_COUNT = 50;
 const SPACING_M = 100;

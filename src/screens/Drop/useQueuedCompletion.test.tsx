@@ -3,17 +3,17 @@ import { AccessibilityInfo } from 'react-native';
 import { DEFAULT_POSITION } from '../../../dev/fakes/deviceState';
 import { offsetPosition } from '../../../dev/offsetPosition';
 import { restoreStores } from '../../stores/stores';
-import { advanceTimers } from '../../testing/advanceTimers';
-import { buildReward, buildUser } from '../../testing/fixtures';
-import { buildProblem } from '../../testing/mockApi';
-import { pressButton } from '../../testing/pressButton';
+import { advanceTimers } from '../../__tests__/advanceTimers';
+import { buildReward, buildUser } from '../../__tests__/fixtures';
+import { buildProblem } from '../../__tests__/mockApi';
+import { pressButton } from '../../__tests__/pressButton';
 import {
   AWARD,
   COMPLETE_ROUTE,
   playDrop,
   renderHunt,
   type HuntOptions,
-} from '../../testing/renderHunt';
+} from '../../__tests__/renderHunt';
 
 const QUEUED_NOTE = /^Saved on your phone/;
 const REPLAY_DELAY_MS = 1000;

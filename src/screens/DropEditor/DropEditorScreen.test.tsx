@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { buildCampaign, buildDrop, buildUser } from '../../testing/fixtures';
-import { buildProblem } from '../../testing/mockApi';
-import { pressButton } from '../../testing/pressButton';
-import { renderApp } from '../../testing/renderApp';
+import { buildCampaign, buildDrop, buildUser } from '../../__tests__/fixtures';
+import { buildProblem } from '../../__tests__/mockApi';
+import { pressButton } from '../../__tests__/pressButton';
+import { renderApp } from '../../__tests__/renderApp';
 
 const campaign = buildCampaign({ status: 'draft' });
 const drop = buildDrop({ lat: campaign.centerLat, lng: campaign.centerLng });
@@ -25,6 +25,8 @@ async function openDropEditor() {
   await act(async () => fireEvent.press(title));
   return api;
 }
+
+beforeEach(() => jest.useFakeTimers());
 
 it('shows the server’s error for lat at the position field', async () => {
   const api = await openDropEditor();

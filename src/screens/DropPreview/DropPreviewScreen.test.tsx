@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Stack } from '../../navigation/Stack';
-import { buildDrop } from '../../testing/fixtures';
-import { pressButton } from '../../testing/pressButton';
-import { renderWithProviders } from '../../testing/renderWithProviders';
+import { buildDrop } from '../../__tests__/fixtures';
+import { pressButton } from '../../__tests__/pressButton';
+import { renderWithProviders } from '../../__tests__/renderWithProviders';
 import { DropPreviewScreen } from './DropPreviewScreen';
 
 const SLIDER = {

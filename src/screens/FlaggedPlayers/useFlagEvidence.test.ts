@@ -1,4 +1,4 @@
-import { renderHookWithProviders } from '../../testing/renderWithProviders';
+import { renderHookWithProviders } from '../../__tests__/renderWithProviders';
 import { useFlagEvidence } from './useFlagEvidence';
 
 const FLAG = {

@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { Stack } from '../../navigation/Stack';
-import { buildFulfilledRedemption } from '../../testing/buildFulfilledRedemption';
-import { buildCampaign } from '../../testing/fixtures';
-import { buildProblem, failConnection } from '../../testing/mockApi';
-import { pressButton } from '../../testing/pressButton';
-import { renderWithProviders } from '../../testing/renderWithProviders';
+import { buildFulfilledRedemption } from '../../__tests__/buildFulfilledRedemption';
+import { buildCampaign } from '../../__tests__/fixtures';
+import { buildProblem, failConnection } from '../../__tests__/mockApi';
+import { pressButton } from '../../__tests__/pressButton';
+import { renderWithProviders } from '../../__tests__/renderWithProviders';
 import { FulfilmentScreen } from './FulfilmentScreen';
 
 const CODE = '7KQ4M2XD';

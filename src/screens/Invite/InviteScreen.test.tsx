@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Stack } from '../../navigation/Stack';
-import { buildMembership } from '../../testing/fixtures';
-import { pressButton } from '../../testing/pressButton';
-import { renderWithProviders } from '../../testing/renderWithProviders';
+import { buildMembership } from '../../__tests__/fixtures';
+import { pressButton } from '../../__tests__/pressButton';
+import { renderWithProviders } from '../../__tests__/renderWithProviders';
 import { InviteScreen } from './InviteScreen';
 
 const url = 'https://perambo.test/c/baixa?ref=7KQ4M2XD';

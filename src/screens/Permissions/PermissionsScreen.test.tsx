@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { UNREQUESTED_PERMISSIONS } from '../../../dev/fakes/deviceState';
-import { pressButton } from '../../testing/pressButton';
-import { renderApp } from '../../testing/renderApp';
+import { pressButton } from '../../__tests__/pressButton';
+import { renderApp } from '../../__tests__/renderApp';
 
 const launchNewInstall = () =>
   renderApp({ device: { permissions: UNREQUESTED_PERMISSIONS } });
+
+beforeEach(() => jest.useFakeTimers());
 
 test('asks only after the explanation, and not for photos', async () => {
   const { device } = await launchNewInstall();

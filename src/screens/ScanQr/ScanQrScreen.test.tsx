@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { buildCampaign } from '../../testing/fixtures';
-import { buildProblem } from '../../testing/mockApi';
-import { pressButton } from '../../testing/pressButton';
-import { renderApp } from '../../testing/renderApp';
-import type { EnvironmentOptions } from '../../testing/renderWithProviders';
+import { buildCampaign } from '../../__tests__/fixtures';
+import { buildProblem } from '../../__tests__/mockApi';
+import { pressButton } from '../../__tests__/pressButton';
+import { renderApp } from '../../__tests__/renderApp';
+import type { EnvironmentOptions } from '../../__tests__/renderWithProviders';
 
 const campaign = buildCampaign();
 
@@ -30,6 +30,8 @@ async function typeCode(text: string) {
   );
   await pressButton('Continue');
 }
+
+beforeEach(() => jest.useFakeTimers());
 
 test('opens the campaign of a scanned link', async () => {
   const { scanCode } = await openScanner();

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
-import { buildUser } from '../../testing/fixtures';
-import { buildProblem } from '../../testing/mockApi';
-import { pressButton } from '../../testing/pressButton';
-import { renderApp } from '../../testing/renderApp';
+import { buildUser } from '../../__tests__/fixtures';
+import { buildProblem } from '../../__tests__/mockApi';
+import { pressButton } from '../../__tests__/pressButton';
+import { renderApp } from '../../__tests__/renderApp';
 
 const session = { token: 'secret', user: buildUser() };
 const providerRoutes = {

@@ -1,14 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { advanceTimers } from '../../../testing/advanceTimers';
-import { buildCampaign, buildDrop } from '../../../testing/fixtures';
-import { pressButton } from '../../../testing/pressButton';
+import { advanceTimers } from '../../../__tests__/advanceTimers';
+import { buildCampaign, buildDrop } from '../../../__tests__/fixtures';
+import { pressButton } from '../../../__tests__/pressButton';
 import {
   COMPLETE_ROUTE,
   playDrop,
   renderHunt,
   type HuntOptions,
-} from '../../../testing/renderHunt';
-import { setAppState } from '../../../testing/setAppState';
+} from '../../../__tests__/renderHunt';
+import { setAppState } from '../../../__tests__/setAppState';
 
 const ASSET_URL = 'https://api.perambo.test/media/boot.glb';
 const SHOWCASE = { drops: [buildDrop({ kind: 'showcase' })] };

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
-import { buildDrop } from '../../../testing/fixtures';
-import { failConnection } from '../../../testing/mockApi';
-import { pressButton } from '../../../testing/pressButton';
+import { buildDrop } from '../../../__tests__/fixtures';
+import { failConnection } from '../../../__tests__/mockApi';
+import { pressButton } from '../../../__tests__/pressButton';
 import {
   AWARD,
   COMPLETE_ROUTE,
@@ -10,7 +10,7 @@ import {
   playDrop,
   renderHunt,
   type HuntOptions,
-} from '../../../testing/renderHunt';
+} from '../../../__tests__/renderHunt';
 
 const REFERRAL = {
   token: '7KQ4M2XD',

@@ -1,19 +1,19 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Question } from '../../../api/types';
-import { buildDrop } from '../../../testing/fixtures';
+import { buildDrop } from '../../../__tests__/fixtures';
 import {
   buildProblem,
   failConnection,
   type MockRoutes,
-} from '../../../testing/mockApi';
-import { pressButton } from '../../../testing/pressButton';
+} from '../../../__tests__/mockApi';
+import { pressButton } from '../../../__tests__/pressButton';
 import {
   AWARD,
   COMPLETE_ROUTE,
   getButton,
   playDrop,
   renderHunt,
-} from '../../../testing/renderHunt';
+} from '../../../__tests__/renderHunt';
 
 const CHOICE: Question = {
   id: 'choice',

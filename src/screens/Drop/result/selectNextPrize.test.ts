@@ -1,4 +1,4 @@
-import { buildReward } from '../../../testing/fixtures';
+import { buildReward } from '../../../__tests__/fixtures';
 import { selectNextPrize } from './selectNextPrize';
 
 const REWARDS = [300, 40, 100].map(cost => buildReward({ cost }));

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton } from '../../../testing/pressButton';
-import { renderWithProviders } from '../../../testing/renderWithProviders';
+import { pressButton } from '../../../__tests__/pressButton';
+import { renderWithProviders } from '../../../__tests__/renderWithProviders';
 import { HourlyCard } from './HourlyCard';
 
 const COUNTS = [

@@ -1,4 +1,4 @@
-import { buildFix } from '../libs/geo/testing/fixes';
+import { buildFix } from '../libs/geo/__tests__/fixes';
 import type { QueuedCompletion } from '../stores/completionQueueStore';
 
 export function buildQueuedCompletion(
