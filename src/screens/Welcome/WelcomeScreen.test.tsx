@@ -18,7 +18,7 @@ async function submitEmail(email: string) {
   await pressButton('Send code');
 }
 
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.useFakeTimers());
 
 test.each([
   ['pt-PT', 'Continuar com e-mail'],
@@ -121,7 +121,6 @@ test('offers Retry when the mail cannot be sent', async () => {
 });
 
 test('resends the mail after a cooldown', async () => {
-  jest.useFakeTimers();
   const { api } = await renderApp({
     user: null,
     routes: { 'POST /auth/email': {} },
