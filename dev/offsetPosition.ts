@@ -1,6 +1,5 @@
 import type { Coordinates } from '../src/libs/geo/coordinates';
-
-const METERS_PER_DEGREE = 111_195;
+import { METERS_PER_DEGREE_OF_LATITUDE } from '../src/libs/units';
 
 /** Moves `position` by a short distance. Negative values go south and west. */
 export function offsetPosition(
@@ -8,7 +7,9 @@ export function offsetPosition(
   { northM = 0, eastM = 0 }: { northM?: number; eastM?: number },
 ): Coordinates {
   return {
-    lat: lat + northM / METERS_PER_DEGREE,
-    lng: lng + eastM / (METERS_PER_DEGREE * Math.cos((lat * Math.PI) / 180)),
+    lat: lat + northM / METERS_PER_DEGREE_OF_LATITUDE,
+    lng:
+      lng +
+      eastM / (METERS_PER_DEGREE_OF_LATITUDE * Math.cos((lat * Math.PI) / 180)),
   };
 }

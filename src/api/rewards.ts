@@ -1,4 +1,4 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from './ApiContext';
 import { readBody, type ApiClient } from './client';
 import { staleTimes } from './queryClient';
@@ -23,4 +23,10 @@ export function createRewardsQuery(api: ApiClient, campaignId: string) {
 /** The rewards of a campaign, cheapest first. */
 export function useRewardsQuery(campaignId: string) {
   return useQuery(createRewardsQuery(useApi(), campaignId));
+}
+
+export function useRefetchRewards() {
+  const queryClient = useQueryClient();
+  return (campaignId: string) =>
+    queryClient.invalidateQueries({ queryKey: queryKeys.rewards(campaignId) });
 }

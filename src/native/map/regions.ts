@@ -1,8 +1,8 @@
 import type { LatLng, Region } from 'react-native-maps';
 import type { Coordinates } from '../../libs/geo/coordinates';
+import { METERS_PER_DEGREE_OF_LATITUDE } from '../../libs/units';
 import type { MapArea } from '../../services/map.service';
 
-const METERS_PER_DEGREE_OF_LATITUDE = 111_195;
 const MARGIN_FACTOR = 1.3;
 
 /** Keeps a single point from zooming in beyond its streets. */

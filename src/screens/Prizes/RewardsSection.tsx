@@ -1,8 +1,7 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useMembershipsQuery } from '../../api/memberships';
-import { queryKeys } from '../../api/queryKeys';
+import { useRefetchRewards } from '../../api/rewards';
 import type { Membership } from '../../api/types';
 import { EmptyState, QueryState, ScreenList } from '../../components';
 import { getCampaignPhase } from '../../libs/rules/campaignPhase';
@@ -24,7 +23,7 @@ export function RewardsSection({
 }: RewardsSectionProps) {
   const { t } = useTranslation('prizes');
   const query = useMembershipsQuery();
-  const queryClient = useQueryClient();
+  const refetchRewards = useRefetchRewards();
   const now = useServerTime();
 
   function selectOpenMemberships(memberships: Membership[]) {
@@ -40,11 +39,7 @@ export function RewardsSection({
   function refresh(memberships: Membership[]) {
     return Promise.all([
       query.refetch(),
-      ...memberships.map(({ campaignId }) =>
-        queryClient.invalidateQueries({
-          queryKey: queryKeys.rewards(campaignId),
-        }),
-      ),
+      ...memberships.map(({ campaignId }) => refetchRewards(campaignId)),
     ]);
   }
 
