@@ -87,12 +87,32 @@ func (s *Service) Update(ctx context.Context, caller model.User, id uuid.UUID, i
 	}
 	return s.changeManaged(ctx, caller, id, func(tx *gorm.DB, current model.Campaign) (model.Campaign, error) {
 		updated, err := s.buildEdited(tx, caller, current, input)
-		if err != nil || (GetCenter(updated) == GetCenter(current) && updated.RadiusKm == current.RadiusKm) {
+		if err != nil {
 			return updated, err
+		}
+		if err := moveRewardExpiry(tx, current, updated); err != nil {
+			return updated, err
+		}
+		if GetCenter(updated) == GetCenter(current) && updated.RadiusKm == current.RadiusKm {
+			return updated, nil
 		}
 		updated.AreaName = areaName
 		return updated, checkDropsInside(tx, updated)
 	})
+}
+
+// moveRewardExpiry keeps the rewards that expire when the prizes close, which is the editor's
+// default, valid until they close under the updated dates.
+func moveRewardExpiry(tx *gorm.DB, current, updated model.Campaign) error {
+	if updated.PrizesCloseAt().Equal(current.PrizesCloseAt()) {
+		return nil
+	}
+	err := tx.Model(&model.Reward{}).Where("campaign_id = ? AND expires_at = ?", current.ID, current.PrizesCloseAt()).
+		Update("expires_at", updated.PrizesCloseAt()).Error
+	if err != nil {
+		return fmt.Errorf("move reward expiry: %w", err)
+	}
+	return nil
 }
 
 // changeManaged locks a campaign, saves what change makes of it and announces that.
