@@ -117,6 +117,18 @@ test('staff open the desk from Discover', async ({ page, phone }) => {
   await expect(page.getByText('Point at the fan’s prize code')).toBeVisible();
 });
 
+test('an invitation names its campaign before it is accepted', async ({
+  page,
+  phone,
+}) => {
+  const campaign = await createCampaign();
+  const { url } = await inviteStaff(campaign);
+
+  await phone.launchApp({ user: await createUser(), link: url });
+
+  await expect(page.getByText(`the prizes of ${campaign.name}`)).toBeVisible();
+});
+
 test('a revoked invitation admits nobody', async ({
   page,
   createPhone,
@@ -131,7 +143,6 @@ test('a revoked invitation admits nobody', async ({
 
   const invitee = await createPhone();
   await invitee.launchApp({ user: await createUser(), link: url });
-  await getButton(invitee.page, 'Accept invitation').click();
 
   await expect(
     invitee.page.getByText('This invitation no longer works'),

@@ -442,6 +442,21 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/ReferralTarget' }
         default: { $ref: '#/components/responses/Problem' }
+  /staff-invitations/{token}:
+    parameters:
+      - $ref: '#/components/parameters/Token'
+    get:
+      operationId: getStaffInvitation
+      tags: [staff]
+      summary: Find the campaign of a staff invitation
+      description: Fails as accepting would, and leaves the invitation open.
+      responses:
+        '200':
+          description: The names that an invitee sees before accepting.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/StaffInvitationTarget' }
+        default: { $ref: '#/components/responses/Problem' }
   /staff-invitations/{token}/accept:
     parameters:
       - $ref: '#/components/parameters/Token'
@@ -1990,6 +2005,12 @@ components:
         token: { type: string }
         url: { type: string }
         expiresAt: { type: string, format: date-time }
+    StaffInvitationTarget:
+      type: object
+      required: [campaignName, organizerName]
+      properties:
+        campaignName: { type: string }
+        organizerName: { type: string }
     Team:
       type: object
       required: [members, invitations]

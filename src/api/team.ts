@@ -86,6 +86,20 @@ export function useRevokeStaffMutation(campaignId: string) {
   });
 }
 
+export function useStaffInvitationQuery(token: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['staffInvitation', token],
+    queryFn: ({ signal }) =>
+      readBody(
+        api.GET('/staff-invitations/{token}', {
+          params: { path: { token } },
+          signal,
+        }),
+      ),
+  });
+}
+
 export function useAcceptStaffInvitationMutation(token: string) {
   const api = useApi();
   const queryClient = useQueryClient();

@@ -43,6 +43,7 @@ var accessRules = map[string]accessRule{
 	"claimReward":       {allowed: members, send: post("/rewards/{reward}/claim", nil)},
 	"createReferral":    {allowed: members, send: createReferral},
 
+	"getStaffInvitation":    {allowed: signedIn, send: get("/staff-invitations/{invitationToken}")},
 	"acceptStaffInvitation": {allowed: signedIn, send: post("/staff-invitations/{invitationToken}/accept", nil)},
 	"fulfilRedemption":      {allowed: desk, send: post("/redemptions/{pendingCode}/fulfil", nil)},
 	"undoFulfilment":        {allowed: desk, send: post("/redemptions/{fulfilledCode}/undo", nil)},

@@ -45,6 +45,14 @@ func (h *handlers) CreateStaffInvitation(c fiber.Ctx, id api.ID) error {
 	})
 }
 
+func (h *handlers) GetStaffInvitation(c fiber.Ctx, token api.Token) error {
+	target, err := h.Staff.FindInvitationCampaign(c.Context(), getUser(c), token)
+	if err != nil {
+		return err
+	}
+	return c.JSON(api.StaffInvitationTarget{CampaignName: target.Name, OrganizerName: target.OrganizerName})
+}
+
 func (h *handlers) AcceptStaffInvitation(c fiber.Ctx, token api.Token) error {
 	staffed, err := h.Staff.AcceptInvitation(c.Context(), getUser(c), token)
 	if err != nil {

@@ -58,6 +58,30 @@ func (s *Service) CreateInvitation(ctx context.Context, caller model.User, campa
 	return IssuedInvitation{StaffInvitation: invitation, Token: token}, nil
 }
 
+// FindInvitationCampaign returns the campaign of an invitation that caller can accept.
+func (s *Service) FindInvitationCampaign(ctx context.Context, caller model.User, token string) (model.Campaign, error) {
+	db := s.db.WithContext(ctx)
+	invitation, err := s.findUsableInvitation(db, caller, token)
+	if err != nil {
+		return model.Campaign{}, err
+	}
+	return database.Take[model.Campaign](db.Where("id = ?", invitation.CampaignID), errInvitationNotFound)
+}
+
+// findUsableInvitation returns the invitation of token if it is open, or if caller accepted it.
+func (s *Service) findUsableInvitation(db *gorm.DB, caller model.User, token string) (model.StaffInvitation, error) {
+	invitation, err := database.Take[model.StaffInvitation](db.Where("token_hash = ?", s.tokenKey.Hash(token)), errInvitationNotFound)
+	if err != nil {
+		return model.StaffInvitation{}, err
+	}
+	isOpen := invitation.AcceptedBy == nil && s.clock.Now().Before(invitation.ExpiresAt)
+	isAcceptedByCaller := invitation.AcceptedBy != nil && *invitation.AcceptedBy == caller.ID
+	if !isOpen && !isAcceptedByCaller {
+		return model.StaffInvitation{}, apperror.Invalid("staff_invitation_expired", "the invitation is used or past its expiry")
+	}
+	return invitation, nil
+}
+
 // AcceptInvitation adds caller to the staff and returns the campaign. A repeat by the same person
 // succeeds until they are revoked.
 func (s *Service) AcceptInvitation(ctx context.Context, caller model.User, token string) (model.Campaign, error) {
@@ -69,7 +93,7 @@ func (s *Service) AcceptInvitation(ctx context.Context, caller model.User, token
 		if parent, err = database.Take[model.Campaign](lockQuery, errInvitationNotFound); err != nil {
 			return err
 		}
-		invitation, err := database.Take[model.StaffInvitation](tx.Where("token_hash = ?", tokenHash), errInvitationNotFound)
+		invitation, err := s.findUsableInvitation(tx, caller, token)
 		if err != nil {
 			return err
 		}
@@ -85,17 +109,12 @@ func (s *Service) AcceptInvitation(ctx context.Context, caller model.User, token
 }
 
 func (s *Service) admitMember(tx *gorm.DB, caller model.User, parent model.Campaign, invitation model.StaffInvitation) error {
-	now := s.clock.Now()
-	switch {
-	case invitation.AcceptedBy != nil && *invitation.AcceptedBy == caller.ID:
-		return nil
-	case invitation.AcceptedBy != nil || !now.Before(invitation.ExpiresAt):
-		return apperror.Invalid("staff_invitation_expired", "the invitation is used or past its expiry")
-	case caller.ID == parent.OwnerID && parent.IsManagedBy(caller):
-		// An organizer who tries their own link does not use it up.
+	// An organizer who tries their own link does not use it up.
+	isOwner := caller.ID == parent.OwnerID && parent.IsManagedBy(caller)
+	if isOwner || invitation.AcceptedBy != nil {
 		return nil
 	}
-	member := model.StaffMember{UserID: caller.ID, CampaignID: parent.ID, CreatedAt: now}
+	member := model.StaffMember{UserID: caller.ID, CampaignID: parent.ID, CreatedAt: s.clock.Now()}
 	if err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&member).Error; err != nil {
 		return err
 	}

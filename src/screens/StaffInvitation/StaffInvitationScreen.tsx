@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { hasErrorCode } from '../../api/errors';
-import { useAcceptStaffInvitationMutation } from '../../api/team';
+import {
+  useAcceptStaffInvitationMutation,
+  useStaffInvitationQuery,
+} from '../../api/team';
 import { useErrorMessages } from '../../api/useErrorMessages';
 import {
   Banner,
@@ -10,6 +13,7 @@ import {
   EmptyState,
   Header,
   InfoRow,
+  QueryState,
   Screen,
 } from '../../components';
 import { spacing } from '../../libs/theme';
@@ -24,12 +28,14 @@ export function StaffInvitationScreen({
   const { t } = useTranslation(['matchday', 'common']);
   const { getErrorMessage } = useErrorMessages();
   const { email } = useCurrentUser();
+  const { token } = route.params;
+  const query = useStaffInvitationQuery(token);
   const {
     mutate,
     isPending,
     error,
     data: campaign,
-  } = useAcceptStaffInvitationMutation(route.params.token);
+  } = useAcceptStaffInvitationMutation(token);
   const header = <Header title={t('desk.title')} onClose={navigation.goBack} />;
 
   if (campaign) {
@@ -54,7 +60,9 @@ export function StaffInvitationScreen({
       </Screen>
     );
   }
-  if (hasErrorCode(error, 'staff_invitation_expired', 'not_found')) {
+  if (
+    hasErrorCode(query.error ?? error, 'staff_invitation_expired', 'not_found')
+  ) {
     return (
       <Screen
         header={header}
@@ -72,30 +80,36 @@ export function StaffInvitationScreen({
     <Screen
       header={header}
       footer={
-        <>
-          {error && <Banner tone="danger" message={getErrorMessage(error)} />}
-          <Button
-            label={t('invitation.accept')}
-            loading={isPending}
-            onPress={() => mutate()}
-          />
-        </>
+        query.data && (
+          <>
+            {error && <Banner tone="danger" message={getErrorMessage(error)} />}
+            <Button
+              label={t('invitation.accept')}
+              loading={isPending}
+              onPress={() => mutate()}
+            />
+          </>
+        )
       }
     >
-      <EmptyState
-        illustration="team"
-        title={t('invitation.title')}
-        message={t('invitation.message')}
-      >
-        <Card style={styles.facts}>
-          <InfoRow icon="scan-outline" text={t('invitation.task')} />
-          <InfoRow icon="eye-outline" text={t('invitation.visibility')} />
-          <InfoRow
-            icon="person-outline"
-            text={t('invitation.account', { email })}
-          />
-        </Card>
-      </EmptyState>
+      <QueryState query={query}>
+        {({ campaignName, organizerName }) => (
+          <EmptyState
+            illustration="team"
+            title={t('invitation.title')}
+            message={t('invitation.message', { campaignName, organizerName })}
+          >
+            <Card style={styles.facts}>
+              <InfoRow icon="scan-outline" text={t('invitation.task')} />
+              <InfoRow icon="eye-outline" text={t('invitation.visibility')} />
+              <InfoRow
+                icon="person-outline"
+                text={t('invitation.account', { email })}
+              />
+            </Card>
+          </EmptyState>
+        )}
+      </QueryState>
     </Screen>
   );
 }

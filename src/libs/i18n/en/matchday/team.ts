@@ -32,7 +32,8 @@ export const team = {
 
 export const invitation = {
   title: 'You’re invited to a prize desk',
-  message: 'An organizer wants your help handing prizes to fans.',
+  message:
+    '{{organizerName}} wants your help handing over the prizes of {{campaignName}}.',
   task: 'Scan each fan’s code to see which prize to give',
   visibility: 'The organizer sees your name, email and handovers',
   account: 'You’re joining as {{email}}',

@@ -35,10 +35,11 @@ export const team = {
 
 export const invitation = {
   title: 'Você recebeu um convite para o balcão',
-  message: 'Um organizador quer sua ajuda para entregar prêmios aos fãs.',
+  message:
+    '{{organizerName}} quer sua ajuda para entregar os prêmios de {{campaignName}}.',
   task: 'Leia o código de cada fã para ver qual prêmio entregar',
   visibility: 'O organizador vê seu nome, seu e-mail e suas entregas',
-  account: 'Você vai entrar como {{email}}',
+  account: 'Você vai participar com a conta {{email}}',
   accept: 'Aceitar convite',
   acceptedTitle: 'Você está na equipe',
   acceptedMessage:
