@@ -74,7 +74,7 @@ test('a file over 5 MB is refused without an upload', async ({
   expect(requestUrls.filter(url => url.includes('import'))).toEqual([]);
 });
 
-test('a retry after a lost response saves the rows once', async ({
+test('picking the file again after a lost response saves the rows once', async ({
   page,
   openImport,
   pickImportFile,
@@ -102,6 +102,9 @@ test('a retry after a lost response saves the rows once', async ({
   await getButton(page, 'Import 3 drops').click();
   await expect(page.getByRole('alert')).toContainText('couldn’t confirm');
 
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Import file').click();
+  await pickImportFile(file);
   await getButton(page, 'Import 3 drops').click();
 
   await expect(page.getByText('3 drops imported')).toBeVisible();

@@ -1,22 +1,17 @@
 import { BYTES_PER_MEGABYTE } from '../libs/units';
-import type { LocalFile } from '../services/files.service';
+import type { PickedFile } from '../services/pickers.service';
 import { useApi } from './ApiContext';
 import { getDuplicateResult } from './errors';
 import { useRefetchOrganizerCampaign } from './organizerCampaigns';
 import type { Schemas } from './types';
+import { useIdempotentRequest } from './useIdempotentRequest';
 import { useUploadMutation } from './useUploadMutation';
 
 export const MAX_IMPORT_BYTE_COUNT = 5 * BYTES_PER_MEGABYTE;
 
-export interface ImportRequest {
-  file: LocalFile;
-  /** The same for every attempt with this file, so that its rows are saved once. */
-  idempotencyKey: string;
-}
-
 export function usePreviewImportMutation(campaignId: string) {
   const api = useApi();
-  return useUploadMutation(({ file }: ImportRequest, controls) =>
+  return useUploadMutation((file: PickedFile, controls) =>
     api.uploadFile<Schemas['ImportPreview']>(
       '/organizer/campaigns/{id}/drops/import-preview',
       { pathParams: { id: campaignId }, file, ...controls },
@@ -27,16 +22,21 @@ export function usePreviewImportMutation(campaignId: string) {
 export function useImportDropsMutation(campaignId: string) {
   const api = useApi();
   const refetchCampaign = useRefetchOrganizerCampaign(campaignId);
-  return useUploadMutation(async (request: ImportRequest, controls) => {
+  const sendIdempotently = useIdempotentRequest();
+  return useUploadMutation(async (file: PickedFile, controls) => {
+    // The picker gives the same file another URI each time.
+    const operationId = `import.${campaignId}.${file.byteCount}.${file.name}`;
     try {
-      return await api.uploadFile<Schemas['ImportResult']>(
-        '/organizer/campaigns/{id}/drops/import',
-        {
-          pathParams: { id: campaignId },
-          headers: { 'Idempotency-Key': request.idempotencyKey },
-          file: request.file,
-          ...controls,
-        },
+      return await sendIdempotently(operationId, key =>
+        api.uploadFile<Schemas['ImportResult']>(
+          '/organizer/campaigns/{id}/drops/import',
+          {
+            pathParams: { id: campaignId },
+            headers: { 'Idempotency-Key': key },
+            file,
+            ...controls,
+          },
+        ),
       );
     } catch (error) {
       const original = getDuplicateResult(error, 'already_imported');

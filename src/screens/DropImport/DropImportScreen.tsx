@@ -27,9 +27,9 @@ export function DropImportScreen({
   if (preview.isSuccess && preview.data.rows.length > 0 && !failureMessage) {
     return (
       <ImportConfirmation
-        key={preview.variables.idempotencyKey}
+        key={preview.submittedAt}
         campaignId={campaignId}
-        request={preview.variables}
+        file={preview.variables}
         rows={preview.data.rows}
         header={header}
         onPickFile={pickFile}
@@ -47,7 +47,7 @@ export function DropImportScreen({
         }
       : undefined;
   const readingText = t('dropImport.reading', {
-    name: preview.variables?.file.name,
+    name: preview.variables?.name,
   });
 
   const footer = preview.isPending ? (

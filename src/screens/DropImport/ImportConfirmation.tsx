@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  useImportDropsMutation,
-  type ImportRequest,
-} from '../../api/dropImport';
+import { useImportDropsMutation } from '../../api/dropImport';
 import { isRetryableError } from '../../api/errors';
 import { useOrganizerCampaignQuery } from '../../api/organizerCampaigns';
 import { useErrorMessages } from '../../api/useErrorMessages';
@@ -16,12 +13,13 @@ import {
   Screen,
   useAsyncAction,
 } from '../../components';
+import type { PickedFile } from '../../services/pickers.service';
 import { ImportPreview } from './ImportPreview';
 import { partitionRows, type ImportRow } from './importRows';
 
 interface ImportConfirmationProps {
   campaignId: string;
-  request: ImportRequest;
+  file: PickedFile;
   rows: ImportRow[];
   header: ReactNode;
   onPickFile(): void;
@@ -30,7 +28,7 @@ interface ImportConfirmationProps {
 /** The preview of one file, its confirmation and the outcome. */
 export function ImportConfirmation({
   campaignId,
-  request,
+  file,
   rows,
   header,
   onPickFile,
@@ -40,9 +38,9 @@ export function ImportConfirmation({
   const { getErrorMessage } = useErrorMessages();
   const campaignQuery = useOrganizerCampaignQuery(campaignId);
   const { mutateAsync, data: result } = useImportDropsMutation(campaignId);
-  const { run, isRunning, error } = useAsyncAction(() => mutateAsync(request));
+  const { run, isRunning, error } = useAsyncAction(() => mutateAsync(file));
   const validCount = partitionRows(rows).valid.length;
-  // Picking the file again would give it a new key, and could save its rows twice.
+  // An edited copy of the file has another key, and could save the same rows twice.
   const isUnconfirmed = isRetryableError(error);
 
   if (result) {
@@ -97,11 +95,7 @@ export function ImportConfirmation({
     <Screen scroll={false} padded={false} header={header} footer={footer}>
       <QueryState query={campaignQuery} inset>
         {campaign => (
-          <ImportPreview
-            campaign={campaign}
-            fileName={request.file.name}
-            rows={rows}
-          />
+          <ImportPreview campaign={campaign} fileName={file.name} rows={rows} />
         )}
       </QueryState>
     </Screen>

@@ -5,7 +5,6 @@ import {
   usePreviewImportMutation,
 } from '../../api/dropImport';
 import { hasErrorCode, RequestAbortedError } from '../../api/errors';
-import { createIdempotencyKey } from '../../api/idempotencyKey';
 import { useErrorMessages } from '../../api/useErrorMessages';
 import { useAsyncAction } from '../../components';
 import { useFormat } from '../../libs/format';
@@ -30,7 +29,7 @@ export function useImportFile(campaignId: string) {
     if (exceedsLimit) {
       preview.reset();
     } else {
-      preview.mutate({ file, idempotencyKey: createIdempotencyKey() });
+      preview.mutate(file);
     }
   });
 
