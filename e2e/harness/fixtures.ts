@@ -34,6 +34,16 @@ interface Fixtures {
   captureScreen(name: string, page?: Page): Promise<void>;
 }
 
+export function getScreenshotPath(name: string) {
+  const { project } = baseTest.info();
+  return path.join(
+    PROJECT_DIRECTORY,
+    'e2e/screenshots',
+    project.name,
+    `${name}.png`,
+  );
+}
+
 export const test = baseTest.extend<AppearanceOptions & Fixtures>({
   language: ['en', { option: true }],
   theme: ['dark', { option: true }],
@@ -67,16 +77,11 @@ export const test = baseTest.extend<AppearanceOptions & Fixtures>({
     await Promise.all(pages.map(page => page.close()));
   },
 
-  captureScreen: ({ page: defaultPage }, provide, { project }) =>
+  captureScreen: ({ page: defaultPage }, provide) =>
     provide(async (name, page = defaultPage) => {
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       await page.screenshot({
-        path: path.join(
-          PROJECT_DIRECTORY,
-          'e2e/screenshots',
-          project.name,
-          `${name}.png`,
-        ),
+        path: getScreenshotPath(name),
       });
     }),
 });

@@ -1,0 +1,66 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import {
+  createEmail,
+  getScreenshotPath,
+  inviteStaff,
+  readData,
+  renderPdfPages,
+  requestSignInMail,
+  test,
+} from '../harness';
+import { createIllustratedCampaign } from './illustratedCampaign';
+import { createPlayedCampaign } from './playedCampaign';
+
+test.use({ colorScheme: ({ theme }, provide) => provide(theme) });
+
+test('Web pages', { tag: '@main' }, async ({ page, captureScreen }) => {
+  const campaign = await createIllustratedCampaign();
+  const urlsByName = {
+    'web-landing': campaign.url,
+    'web-not-found': `${campaign.url}-unknown`,
+    'web-staff-invitation': (await inviteStaff(campaign)).url,
+  };
+  for (const [name, url] of Object.entries(urlsByName)) {
+    await page.goto(url);
+    await captureScreen(name);
+  }
+});
+
+test(
+  'Sign-in mail',
+  { tag: '@main' },
+  async ({ page, phone, i18n, captureScreen }) => {
+    await phone.launchApp();
+    const { html, link } = await requestSignInMail(page, i18n, createEmail());
+    await page.goto('about:blank');
+    await page.setContent(html);
+    await captureScreen('mail-sign-in');
+
+    await page.goto(link);
+    await captureScreen('web-sign-in');
+  },
+);
+
+test('Poster and sponsor report', async ({ language }) => {
+  const { id, organizer } = await createPlayedCampaign();
+  const { client } = organizer;
+  const requestsByName = {
+    poster: client.GET('/organizer/campaigns/{id}/poster', {
+      params: { path: { id }, query: { locale: language } },
+      parseAs: 'arrayBuffer',
+    }),
+    report: client.GET('/organizer/campaigns/{id}/report', {
+      params: { path: { id }, query: { locale: language, format: 'pdf' } },
+      parseAs: 'arrayBuffer',
+    }),
+  };
+  for (const [name, request] of Object.entries(requestsByName)) {
+    const images = await renderPdfPages(Buffer.from(await readData(request)));
+    for (const [index, image] of images.entries()) {
+      const filePath = getScreenshotPath(`pdf-${name}-${index + 1}`);
+      await mkdir(path.dirname(filePath), { recursive: true });
+      await writeFile(filePath, image);
+    }
+  }
+});
