@@ -106,6 +106,10 @@ test(
         t('editors:quiz.addType', { type: t(`editors:quiz.type.${type}`) }),
       ).click();
     }
+    await getTextbox(
+      page,
+      t('editors:quiz.sliderMax'),
+    ).scrollIntoViewIfNeeded();
     await captureScreen('drop-editor-quiz-slider');
     const label = t('editors:quiz.option', { number: 1 });
     await phone.pickFile(getPicturePath('shirt'), () =>
@@ -116,6 +120,8 @@ test(
       'Which is our home kit?',
     );
     await captureScreen('drop-editor-quiz-pictures');
+    await getButton(page, t('editors:quiz.remove', { number: 1 })).click();
+    await captureScreen('drop-editor-quiz-removal');
   },
 );
 

@@ -35,6 +35,19 @@ test('a draft without an active drop cannot be published', async ({
   await expect(getButton(page, 'Publish')).toBeDisabled();
 });
 
+test('a completed checklist item opens its list', async ({
+  page,
+  openCampaign,
+}) => {
+  await openCampaign(
+    await createCampaign({ isDraft: true, drops: [{ title: 'North gate' }] }),
+  );
+
+  await page.getByRole('button', { name: 'Place a drop' }).click();
+
+  await expect(page.getByText('North gate')).toBeVisible();
+});
+
 test('deleting a draft removes it from the console', async ({
   page,
   openCampaign,

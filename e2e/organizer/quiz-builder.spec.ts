@@ -141,6 +141,7 @@ test('a quiz without questions is not saved', async ({ page, openQuiz }) => {
   await openQuiz(await createQuizCampaign([]));
 
   await getButton(page, 'Remove question 1').click();
+  await getButton(page, 'Remove').click();
   await getButton(page, 'Save drop').click();
 
   await expect(

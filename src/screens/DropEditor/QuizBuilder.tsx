@@ -1,7 +1,15 @@
+import { useState } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { Banner, Button, Field, SectionTitle, Text } from '../../components';
+import {
+  Banner,
+  Button,
+  ConfirmDialog,
+  Field,
+  SectionTitle,
+  Text,
+} from '../../components';
 import { ErrorAnchor } from '../../components/form/ErrorAnchor';
 import { MAX_QUESTION_COUNT, type DropValues } from '../../forms/dropForm';
 import {
@@ -14,11 +22,13 @@ import { QUESTION_TYPE_ICONS, QUESTION_TYPES } from './questionTypes';
 
 export function QuizBuilder({ isLocked }: { isLocked: boolean }) {
   const { t } = useTranslation('editors');
-  const { control, formState, clearErrors } = useFormContext<DropValues>();
+  const { control, formState, clearErrors, getValues } =
+    useFormContext<DropValues>();
   const { fields, append, remove, move } = useFieldArray({
     control,
     name: 'questions',
   });
+  const [removalIndex, setRemovalIndex] = useState<number>();
   const listError = formState.errors.questions;
   const error = listError?.root?.message ?? listError?.message;
   const canAdd = !isLocked && fields.length < MAX_QUESTION_COUNT;
@@ -35,6 +45,20 @@ export function QuizBuilder({ isLocked }: { isLocked: boolean }) {
     AccessibilityInfo.announceForAccessibility(
       t('quiz.moved', { number: targetIndex + 1, total: fields.length }),
     );
+  }
+
+  function requestRemoval(index: number) {
+    const { prompt, options } = getValues(`questions.${index}`);
+    if (prompt || options.some(({ imageUrl, label }) => imageUrl || label)) {
+      setRemovalIndex(index);
+    } else {
+      remove(index);
+    }
+  }
+
+  function confirmRemoval() {
+    remove(removalIndex);
+    setRemovalIndex(undefined);
   }
 
   return (
@@ -58,7 +82,7 @@ export function QuizBuilder({ isLocked }: { isLocked: boolean }) {
           isLast={index === fields.length - 1}
           isLocked={isLocked}
           onMove={targetIndex => moveQuestion(index, targetIndex)}
-          onRemove={() => remove(index)}
+          onRemove={() => requestRemoval(index)}
         />
       ))}
       <ErrorAnchor error={error}>
@@ -83,6 +107,17 @@ export function QuizBuilder({ isLocked }: { isLocked: boolean }) {
           )}
         </Field>
       </ErrorAnchor>
+      {removalIndex !== undefined && (
+        <ConfirmDialog
+          visible
+          title={t('quiz.removalTitle', { number: removalIndex + 1 })}
+          message={getValues(`questions.${removalIndex}.prompt`)}
+          confirmLabel={t('quiz.confirmRemoval')}
+          destructive
+          onConfirm={confirmRemoval}
+          onCancel={() => setRemovalIndex(undefined)}
+        />
+      )}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Icon,
   RemoteImage,
@@ -12,6 +12,8 @@ import { radii, spacing, useTheme, type ColorName } from '../../libs/theme';
 import type { DeskResult, DeskStatus } from './deskResult';
 
 const MAX_SHORT_TITLE_LENGTH = 24;
+/** In a shorter window, the picture would push the fan's name out of view. */
+const MIN_PICTURE_WINDOW_HEIGHT = 720;
 
 const APPEARANCES: Record<DeskStatus, { fill: ColorName; icon: IconName }> = {
   handedOver: { fill: 'success', icon: 'checkmark-circle' },
@@ -53,12 +55,18 @@ export function ResultCard({ result }: { result: DeskResult }) {
   const color = fill === 'accent' ? 'onAccent' : 'onInverse';
   const textProps = { color, align: 'center' } as const;
   const prize = status === 'handedOver' ? redemption : undefined;
+  const isTall = useWindowDimensions().height >= MIN_PICTURE_WINDOW_HEIGHT;
+  const longTitleVariant = isTall ? 'title' : 'heading';
   useAnnouncement(`${title}. ${message}`);
 
   return (
     <View
       role="status"
-      style={[styles.card, { backgroundColor: colors[fill] }]}
+      style={[
+        styles.card,
+        !isTall && styles.shortCard,
+        { backgroundColor: colors[fill] },
+      ]}
     >
       {prize ? (
         <>
@@ -76,16 +84,20 @@ export function ResultCard({ result }: { result: DeskResult }) {
           <Text
             {...textProps}
             variant={
-              message.length > MAX_SHORT_TITLE_LENGTH ? 'title' : 'display'
+              message.length > MAX_SHORT_TITLE_LENGTH
+                ? longTitleVariant
+                : 'display'
             }
           >
             {message}
           </Text>
-          <RemoteImage
-            uri={prize.imageUrl}
-            seed={prize.title}
-            style={styles.image}
-          />
+          {isTall && (
+            <RemoteImage
+              uri={prize.imageUrl}
+              seed={prize.title}
+              style={styles.image}
+            />
+          )}
         </>
       ) : (
         <>
@@ -118,6 +130,7 @@ const styles = StyleSheet.create({
     padding: spacing.screen,
     borderRadius: radii.sheet,
   },
+  shortCard: { gap: spacing.sm, padding: spacing.md },
   statusRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   status: { flexShrink: 1 },
   image: { width: 112, height: 112, borderRadius: radii.card },

@@ -90,7 +90,12 @@ export function OrganizerCampaignScreen({
         <QueryState query={query}>
           {loaded => (
             <>
-              {section === 'overview' && <SummarySection campaign={loaded} />}
+              {section === 'overview' && (
+                <SummarySection
+                  campaign={loaded}
+                  onSelectSection={selectSection}
+                />
+              )}
               {section === 'rewards' && <RewardsSection campaign={loaded} />}
               {section === 'team' && <TeamSection campaign={loaded} />}
             </>

@@ -25,7 +25,11 @@ export function OverviewSection({ campaign }: { campaign: Campaign }) {
         {loaded => (
           <>
             <StatGrid overview={loaded} />
-            <HourlyCard counts={loaded.completionsByHour} timeZone={timeZone} />
+            <HourlyCard
+              counts={loaded.completionsByHour}
+              timeZone={timeZone}
+              hasEnded={campaign.status === 'ended'}
+            />
           </>
         )}
       </QueryState>

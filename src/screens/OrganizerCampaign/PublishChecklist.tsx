@@ -16,8 +16,17 @@ import { useFormat } from '../../libs/format';
 import { getPublishRequirements } from '../../libs/rules/publishRequirements';
 import { spacing } from '../../libs/theme';
 import { useServerTime } from '../../stores/useServerTime';
+import type { Section } from './sections';
 
-export function PublishChecklist({ campaign }: { campaign: Campaign }) {
+interface PublishChecklistProps {
+  campaign: Campaign;
+  onSelectSection(section: Section): void;
+}
+
+export function PublishChecklist({
+  campaign,
+  onSelectSection,
+}: PublishChecklistProps) {
   const { t } = useTranslation('organizer');
   const navigation = useNavigation();
   const { formatDateRange } = useFormat();
@@ -38,13 +47,19 @@ export function PublishChecklist({ campaign }: { campaign: Campaign }) {
     {
       name: 'drops',
       doneText: hasActiveDrop && t('dropCount', { count: campaign.dropCount }),
-      onPress: () => navigation.navigate('DropEditor', { campaign }),
+      onPress: () =>
+        hasActiveDrop
+          ? onSelectSection('drops')
+          : navigation.navigate('DropEditor', { campaign }),
     },
     {
       name: 'rewards',
       doneText:
         rewards.length > 0 && t('rewardCount', { count: rewards.length }),
-      onPress: () => navigation.navigate('RewardEditor', { campaign }),
+      onPress: () =>
+        rewards.length > 0
+          ? onSelectSection('rewards')
+          : navigation.navigate('RewardEditor', { campaign }),
     },
     {
       name: 'pickup',

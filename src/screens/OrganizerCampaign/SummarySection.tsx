@@ -7,9 +7,18 @@ import { spacing } from '../../libs/theme';
 import { CampaignActions } from './CampaignActions';
 import { OverviewSection } from './OverviewSection';
 import { PublishChecklist } from './PublishChecklist';
+import type { Section } from './sections';
+
+interface SummarySectionProps {
+  campaign: Campaign;
+  onSelectSection(section: Section): void;
+}
 
 /** The first tab: the status, then a draft's checklist or a published campaign's figures. */
-export function SummarySection({ campaign }: { campaign: Campaign }) {
+export function SummarySection({
+  campaign,
+  onSelectSection,
+}: SummarySectionProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -25,7 +34,10 @@ export function SummarySection({ campaign }: { campaign: Campaign }) {
         />
       </View>
       {campaign.status === 'draft' ? (
-        <PublishChecklist campaign={campaign} />
+        <PublishChecklist
+          campaign={campaign}
+          onSelectSection={onSelectSection}
+        />
       ) : (
         <OverviewSection campaign={campaign} />
       )}

@@ -190,6 +190,8 @@ export const editors = {
     moveDown: 'Move question {{number}} down',
     moved: 'Now question {{number}} of {{total}}',
     remove: 'Remove question {{number}}',
+    removalTitle: 'Remove question {{number}}?',
+    confirmRemoval: 'Remove',
     option: 'Option {{number}}',
     optionLabel: 'Caption of option {{number}}',
     optionPlaceholder: 'Caption',

@@ -195,6 +195,8 @@ export const editors = {
     moveDown: 'Mover a pergunta {{number}} para baixo',
     moved: 'Agora é a pergunta {{number}} de {{total}}',
     remove: 'Remover a pergunta {{number}}',
+    removalTitle: 'Remover a pergunta {{number}}?',
+    confirmRemoval: 'Remover',
     option: 'Opção {{number}}',
     optionLabel: 'Legenda da opção {{number}}',
     optionPlaceholder: 'Legenda',

@@ -100,7 +100,7 @@ export const organizer = {
     drops: { title: 'Coloque um drop', missing: 'Obrigatório: um drop ativo' },
     rewards: {
       title: 'Adicione um prêmio',
-      missing: 'Recomendado: algo para trocar por moedas',
+      missing: 'Recomendado: algo para o fã resgatar',
     },
     pickup: {
       title: 'Diga onde retirar os prêmios',
@@ -156,7 +156,7 @@ export const organizer = {
     pin: 'Marcador: {{title}}',
     search: 'Buscar drops',
     noMatch: 'Nenhum drop tem esse título.',
-    found: 'Achado {{total, number}}×',
+    found: 'Encontrado {{total, number}}×',
     pause: 'Pausar {{title}}',
     resume: 'Retomar {{title}}',
     paused: 'Pausado',

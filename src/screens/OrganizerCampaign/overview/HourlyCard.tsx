@@ -11,10 +11,11 @@ import { HourlyChart } from './HourlyChart';
 interface HourlyCardProps {
   counts: Schemas['HourCount'][];
   timeZone: string;
+  hasEnded: boolean;
 }
 
 /** Drops found by hour, one day at a time, starting with the latest. */
-export function HourlyCard({ counts, timeZone }: HourlyCardProps) {
+export function HourlyCard({ counts, timeZone, hasEnded }: HourlyCardProps) {
   const { t } = useTranslation('matchday');
   const { formatDate, formatNumber, formatTime } = useFormat();
   const days = useMemo(
@@ -33,7 +34,9 @@ export function HourlyCard({ counts, timeZone }: HourlyCardProps) {
             {t('overview.byHour')}
           </Text>
           <Text variant={day ? 'bodyStrong' : 'subhead'}>
-            {day ? formatDate(day.time, timeZone) : t('overview.noFinds')}
+            {day
+              ? formatDate(day.time, timeZone)
+              : t(hasEnded ? 'overview.endedWithoutFinds' : 'overview.noFinds')}
           </Text>
         </View>
         {days.length > 1 && (

@@ -22,7 +22,7 @@ export const desk = {
   handedOver: { title: 'Handed over' },
   undone: {
     title: 'Handover undone',
-    message: 'Keep the prize. The fan can use this code again.',
+    message: 'Don’t give the prize. The fan can use this code again.',
   },
   alreadyUsed: {
     title: 'Already used',

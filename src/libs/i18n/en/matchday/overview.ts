@@ -6,6 +6,7 @@ export const overview = {
   byHour: 'Drops found by hour',
   noFinds:
     'The chart starts with the first find. Share the poster to bring players in.',
+  endedWithoutFinds: 'The campaign ended before anyone found a drop.',
   chartSummary: 'Drops found by hour on {{date}}. {{counts}}',
   peak: 'Peak of {{total}} at {{time}}, campaign time',
   previousDay: 'Previous day',

@@ -18,12 +18,12 @@ export const desk = {
   otherCampaign: 'Este prêmio é de outra campanha: {{name}}',
   flagged: {
     title: 'Jogador sinalizado',
-    message: 'A atividade pareceu incomum. Na dúvida, fale com o organizador.',
+    message: 'Notamos atividade incomum. Na dúvida, fale com o organizador.',
   },
   handedOver: { title: 'Entregue' },
   undone: {
     title: 'Entrega desfeita',
-    message: 'Fique com o prêmio. O fã pode usar este código de novo.',
+    message: 'Não entregue o prêmio. O fã pode usar este código de novo.',
   },
   alreadyUsed: {
     title: 'Já utilizado',
@@ -43,15 +43,16 @@ export const desk = {
   },
   noConnection: {
     title: 'Sem conexão',
-    message: 'Segure o prêmio e tente de novo. O fã não vai perdê-lo.',
+    message: 'Não entregue ainda. Tente de novo: o fã não perde o prêmio.',
   },
   failed: {
     title: 'Falha ao verificar',
-    message: 'Algo deu errado do nosso lado. Segure o prêmio e tente de novo.',
+    message:
+      'Algo deu errado do nosso lado. Não entregue ainda e tente de novo.',
   },
   noAccess: {
-    title: 'Você não está mais em um balcão de prêmios',
+    title: 'Você não tem mais acesso ao balcão',
     message:
-      'O organizador removeu seu acesso ou os prêmios da campanha foram encerrados. Peça um novo convite se ainda precisar.',
+      'O organizador removeu seu acesso ou o prazo de retirada dos prêmios terminou. Peça um novo convite se ainda precisar.',
   },
 };

@@ -12,7 +12,7 @@ export const dropImport = {
     'Do Google My Maps, do Google Earth ou de um app de GPS. Cada ponto vira um drop.',
   sampleTitle: 'Portão norte',
   defaults:
-    'Se o arquivo não disser outra coisa, cada drop é um colecionável de 10 moedas com raio de 40 m.',
+    'Por padrão, cada drop é um colecionável de 10 moedas com raio de 40 m.',
   limits: 'Até 5 MB e 5.000 linhas.',
   pick: 'Escolher arquivo',
   pickAnother: 'Escolher outro arquivo',

@@ -6,7 +6,7 @@ export const flags = {
   emptyMessage:
     'Aqui aparece quem se desloca rápido demais ou convida muita gente que nunca joga.',
   unnamed: 'Jogador sem nome',
-  pendingPrizes_zero: '{{count, number}} prêmios pendentes',
+  pendingPrizes_zero: 'nenhum prêmio pendente',
   pendingPrizes_one: '{{count, number}} prêmio pendente',
   pendingPrizes_many: '{{count, number}} prêmios pendentes',
   pendingPrizes_other: '{{count, number}} prêmios pendentes',

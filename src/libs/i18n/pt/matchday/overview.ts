@@ -6,6 +6,7 @@ export const overview = {
   byHour: 'Drops encontrados por hora',
   noFinds:
     'O gráfico começa com a primeira descoberta. Divulgue o cartaz para atrair jogadores.',
+  endedWithoutFinds: 'A campanha terminou sem nenhum drop encontrado.',
   chartSummary: 'Drops encontrados por hora em {{date}}. {{counts}}',
   peak: 'Pico de {{total}} às {{time}}, no horário da campanha',
   previousDay: 'Dia anterior',
@@ -14,9 +15,9 @@ export const overview = {
   list: {
     drops: 'Descobertas por drop',
     rewards: 'Prêmios',
-    questions: 'Respostas dos quizzes',
+    questions: 'Respostas de quiz',
   },
-  stock: 'Estoque de {{stock}}',
+  stock: 'Estoque: {{stock}}',
   claimed: 'Resgatados',
   handedOver: 'Entregues',
   responses_zero: 'Nenhuma resposta',
