@@ -70,6 +70,10 @@ function useCampaignMutation<Variables = void>(
       await queryClient.cancelQueries({ queryKey, exact: true });
       queryClient.setQueryData(queryKey, campaign);
       void queryClient.invalidateQueries({ queryKey: queryKeys.campaigns });
+      // A new end date moves the expiry of rewards.
+      void queryClient.invalidateQueries({
+        queryKey: queryKeys.rewards(campaign.id),
+      });
     },
     // A request whose response was lost may still have succeeded.
     onSettled: () => {

@@ -11,6 +11,7 @@ export const queryKeys = {
   authProviders: ['authProviders'],
   user: ['user'],
   staffCampaigns: ['staffCampaigns'],
+  staffInvitation: (token: string) => ['staffInvitation', token],
   campaigns: ['campaigns'],
   campaignBySlug: (slug: string) => ['campaigns', slug],
 

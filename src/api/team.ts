@@ -89,7 +89,7 @@ export function useRevokeStaffMutation(campaignId: string) {
 export function useStaffInvitationQuery(token: string) {
   const api = useApi();
   return useQuery({
-    queryKey: ['staffInvitation', token],
+    queryKey: queryKeys.staffInvitation(token),
     queryFn: ({ signal }) =>
       readBody(
         api.GET('/staff-invitations/{token}', {
