@@ -48,6 +48,20 @@ export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
   return error instanceof ApiError && codes.includes(error.code);
 }
 
+/** Treats the error `code` as success: it means that an earlier attempt succeeded, and its response was lost. */
+export async function ignoreErrorCode(
+  code: ErrorCode,
+  request: Promise<unknown>,
+): Promise<void> {
+  try {
+    await request;
+  } catch (error) {
+    if (!hasErrorCode(error, code)) {
+      throw error;
+    }
+  }
+}
+
 /** True when the same request may succeed later: no answer, 429 or 5xx. */
 export function isRetryableError(error: unknown): boolean {
   if (error instanceof ApiError) {

@@ -7,7 +7,11 @@ import { useServices } from '../services/ServicesContext';
 import { useCurrentUser, useStores } from '../stores/StoresContext';
 import { useApi } from './ApiContext';
 import { readBody } from './client';
-import { getDuplicateResult, hasErrorCode, isRetryableError } from './errors';
+import {
+  getDuplicateResult,
+  ignoreErrorCode,
+  isRetryableError,
+} from './errors';
 import { queryKeys } from './queryKeys';
 import type { Redemption } from './types';
 
@@ -84,18 +88,11 @@ export function useFulfilMutation() {
 export function useUndoFulfilmentMutation() {
   const api = useApi();
   return useMutation({
-    mutationFn: async (code: string) => {
-      try {
-        await api.POST('/redemptions/{code}/undo', {
-          params: { path: { code } },
-        });
-      } catch (error) {
-        // An earlier attempt succeeded, and its response was lost.
-        if (!hasErrorCode(error, 'not_fulfilled')) {
-          throw error;
-        }
-      }
-    },
+    mutationFn: (code: string) =>
+      ignoreErrorCode(
+        'not_fulfilled',
+        api.POST('/redemptions/{code}/undo', { params: { path: { code } } }),
+      ),
     onSuccess: useMarkFiguresStale(),
   });
 }

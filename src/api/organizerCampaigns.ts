@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 import { useApi } from './ApiContext';
 import { readBody } from './client';
+import { ignoreErrorCode } from './errors';
 import { createPagingOptions } from './pagination';
 import { staleTimes } from './queryClient';
 import { queryKeys } from './queryKeys';
@@ -111,7 +112,10 @@ export function useDeleteCampaignMutation(id: string) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () =>
-      api.DELETE('/organizer/campaigns/{id}', { params: { path: { id } } }),
+      ignoreErrorCode(
+        'not_found',
+        api.DELETE('/organizer/campaigns/{id}', { params: { path: { id } } }),
+      ),
     onSettled: () =>
       queryClient.invalidateQueries({ queryKey: campaignListsKey }),
   });

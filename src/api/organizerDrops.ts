@@ -1,6 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from './ApiContext';
 import { readBody } from './client';
+import { ignoreErrorCode } from './errors';
 import { useRefetchOrganizerCampaign } from './organizerCampaigns';
 import { staleTimes } from './queryClient';
 import { queryKeys } from './queryKeys';
@@ -87,7 +88,10 @@ export function useDeleteDropMutation(drop: Drop) {
   const refetchCampaign = useRefetchOrganizerCampaign(campaignId);
   return useMutation({
     mutationFn: () =>
-      api.DELETE('/organizer/drops/{id}', { params: { path: { id } } }),
+      ignoreErrorCode(
+        'not_found',
+        api.DELETE('/organizer/drops/{id}', { params: { path: { id } } }),
+      ),
     onSuccess: () =>
       updateCachedData<Drop[]>(queryClient, getDropsKey(campaignId), drops =>
         drop.completionCount

@@ -1,6 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from './ApiContext';
 import { readBody } from './client';
+import { ignoreErrorCode } from './errors';
 import { useRefetchOrganizerCampaign } from './organizerCampaigns';
 import { staleTimes } from './queryClient';
 import { queryKeys } from './queryKeys';
@@ -54,7 +55,10 @@ export function useDeleteRewardMutation({ id, campaignId }: Reward) {
   const refetchCampaign = useRefetchOrganizerCampaign(campaignId);
   return useMutation({
     mutationFn: () =>
-      api.DELETE('/organizer/rewards/{id}', { params: { path: { id } } }),
+      ignoreErrorCode(
+        'not_found',
+        api.DELETE('/organizer/rewards/{id}', { params: { path: { id } } }),
+      ),
     onSuccess: () =>
       updateCachedData<Reward[]>(
         queryClient,

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from './ApiContext';
 import { readBody } from './client';
-import { hasErrorCode } from './errors';
+import { ignoreErrorCode } from './errors';
 import { staleTimes } from './queryClient';
 import { queryKeys } from './queryKeys';
 import type { Schemas } from './types';
@@ -75,12 +75,7 @@ export function useRevokeStaffMutation(campaignId: string) {
 
   return useMutation({
     mutationFn: (target: RevocationTarget) =>
-      sendRevocation(target).catch(error => {
-        // An earlier attempt succeeded, and its response was lost.
-        if (!hasErrorCode(error, 'not_found')) {
-          throw error;
-        }
-      }),
+      ignoreErrorCode('not_found', sendRevocation(target)),
     onSuccess: () =>
       queryClient.invalidateQueries({ queryKey: getTeamKey(campaignId) }),
   });

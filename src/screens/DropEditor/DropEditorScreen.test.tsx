@@ -51,3 +51,16 @@ it('shows a general error when the server rejects a field that the form lacks', 
 
   expect(await screen.findByText(/Some details need fixing/)).toBeOnTheScreen();
 });
+
+it('reports success when an earlier attempt already deleted the drop', async () => {
+  const api = await openDropEditor();
+  api.routes[`DELETE /organizer/drops/${drop.id}`] = buildProblem(
+    404,
+    'not_found',
+  );
+
+  await pressButton('Delete drop');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('Drop deleted')).toBeOnTheScreen();
+});
