@@ -1,70 +1,48 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { useServices } from '../services/ServicesContext';
-import type { StorageService } from '../services/storage.service';
-import { useCurrentUser } from '../stores/StoresContext';
 import { useApi } from './ApiContext';
-import { readBody, type ApiClient } from './client';
-import { getDuplicateResult, hasErrorCode, isRetryableError } from './errors';
-import { createIdempotencyKey } from './idempotencyKey';
+import { readBody } from './client';
+import { getDuplicateResult } from './errors';
 import { writeCoinBalance } from './memberships';
 import { prependCachedItem } from './prependCachedItem';
 import { queryKeys } from './queryKeys';
 import type { Redemption, Reward, Schemas } from './types';
-
-/**
- * The idempotency key stays in storage until the server has decided the claim,
- * so a retry after a lost response or a restart cannot spend the coins twice.
- */
-async function claimReward(
-  api: ApiClient,
-  storage: StorageService,
-  userId: string,
-  rewardId: string,
-): Promise<Schemas['ClaimResult']> {
-  const storageKey = `claimKey.v1.${userId}.${rewardId}`;
-  const key = (await storage.getItem(storageKey)) ?? createIdempotencyKey();
-  await storage.setItem(storageKey, key);
-  try {
-    const result = await readBody(
-      api.POST('/rewards/{id}/claim', {
-        params: { path: { id: rewardId }, header: { 'Idempotency-Key': key } },
-      }),
-    );
-    await storage.removeItem(storageKey);
-    return result;
-  } catch (error) {
-    if (isRetryableError(error) || hasErrorCode(error, 'unauthenticated')) {
-      throw error;
-    }
-    await storage.removeItem(storageKey);
-    const original = getDuplicateResult(error, 'already_claimed');
-    if (!original) {
-      throw error;
-    }
-    // If the earlier code is used or refunded, the player is asking for another.
-    return original.redemption.status === 'pending'
-      ? original
-      : claimReward(api, storage, userId, rewardId);
-  }
-}
+import { useIdempotentRequest } from './useIdempotentRequest';
 
 export function useClaimMutation(reward: Reward) {
   const api = useApi();
-  const { storage } = useServices();
+  const sendIdempotently = useIdempotentRequest();
   const queryClient = useQueryClient();
-  const userId = useCurrentUser().id;
   // A second tap can precede `isPending`, and would create a second key.
   const runningClaimRef = useRef<Promise<Schemas['ClaimResult']>>(null);
 
+  async function claimReward(): Promise<Schemas['ClaimResult']> {
+    try {
+      return await sendIdempotently(`claim.${reward.id}`, key =>
+        readBody(
+          api.POST('/rewards/{id}/claim', {
+            params: {
+              path: { id: reward.id },
+              header: { 'Idempotency-Key': key },
+            },
+          }),
+        ),
+      );
+    } catch (error) {
+      const original = getDuplicateResult(error, 'already_claimed');
+      if (!original) {
+        throw error;
+      }
+      // If the earlier code is used or refunded, the player is asking for another.
+      return original.redemption.status === 'pending'
+        ? original
+        : claimReward();
+    }
+  }
+
   return useMutation({
     mutationFn() {
-      runningClaimRef.current ??= claimReward(
-        api,
-        storage,
-        userId,
-        reward.id,
-      ).finally(() => {
+      runningClaimRef.current ??= claimReward().finally(() => {
         runningClaimRef.current = null;
       });
       return runningClaimRef.current;
