@@ -33,12 +33,12 @@ test(
   async ({ page, phone, i18n, captureScreen }) => {
     await phone.launchApp();
     const { html, link } = await requestSignInMail(page, i18n, createEmail());
-    await page.goto('about:blank');
-    await page.setContent(html);
-    await captureScreen('mail-sign-in');
+    const mailPage = await page.context().newPage();
+    await mailPage.setContent(html);
+    await captureScreen('mail-sign-in', mailPage);
 
-    await page.goto(link);
-    await captureScreen('web-sign-in');
+    await mailPage.goto(link);
+    await captureScreen('web-sign-in', mailPage);
   },
 );
 

@@ -9,7 +9,7 @@ export * from './dropFiles';
 export * from './drops';
 export * from './editors';
 export { API_URL } from './environment';
-export { test } from './fixtures';
+export { getScreenshotPath, test } from './fixtures';
 export { Hunt } from './Hunt';
 export * from './locators';
 export * from './matchDayTest';

@@ -10,7 +10,11 @@ const COUNTS = [
 
 const renderCard = () =>
   renderWithProviders(
-    <HourlyCard counts={COUNTS} timeZone="America/Sao_Paulo" />,
+    <HourlyCard
+      counts={COUNTS}
+      timeZone="America/Sao_Paulo"
+      hasEnded={false}
+    />,
   );
 
 test('the chart describes the latest day in the campaign’s time zone', async () => {
@@ -29,4 +33,10 @@ test('the previous day replaces the chart', async () => {
   expect(screen.getByRole('img')).toHaveAccessibleName(
     /June 13, 2020\. 12:00\sPM: 4$/,
   );
+});
+
+test('an ended campaign without finds does not suggest the poster', async () => {
+  await renderWithProviders(<HourlyCard counts={[]} timeZone="UTC" hasEnded />);
+
+  expect(screen.getByText(/ended before anyone found/)).toBeOnTheScreen();
 });
