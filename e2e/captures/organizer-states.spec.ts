@@ -1,6 +1,7 @@
 import {
   createCampaign,
   createUser,
+  expect,
   getButton,
   organizerTest as test,
   selectTab,
@@ -36,6 +37,9 @@ test('Campaign without a connection', async ({
   await openCampaign(await createCampaign());
   await page.getByText(t('matchday:overview.byHour')).waitFor();
   await phone.updateDevice({ isOnline: false });
+  await expect(
+    page.getByText(t('errors:offlineData')).filter({ visible: true }),
+  ).toHaveCount(1);
   await captureScreen('campaign-offline');
   await selectTab(page, t('organizer:section.team'));
   await getButton(page, t('retry')).waitFor();

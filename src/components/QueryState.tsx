@@ -35,7 +35,13 @@ export function QueryState<Data>({
 
   if (data === undefined) {
     return (
-      <View style={[styles.placeholder, inset && styles.inset]}>
+      <View
+        style={[
+          styles.placeholder,
+          !error && styles.clipped,
+          inset && styles.inset,
+        ]}
+      >
         {error ? (
           <ErrorState
             offline={error instanceof NetworkError && !isOnline}
@@ -69,5 +75,6 @@ export function QueryState<Data>({
 
 const styles = StyleSheet.create({
   placeholder: { flexGrow: 1, gap: spacing.lg },
+  clipped: { flexShrink: 1, overflow: 'hidden' },
   inset: { marginHorizontal: spacing.screen, marginVertical: spacing.sm },
 });

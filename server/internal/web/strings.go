@@ -91,7 +91,7 @@ var stringsByLocale = map[model.Locale]siteStrings{
 		Open: "Abrir no Perambo", GetApp: "Ainda não tem o app?", Language: "Idioma",
 		Live: "No ar", Ended: "Encerrada", Invited: "Você recebeu um convite para esta caçada",
 		StartsFormat: "Começa em %s, às %s", CoinsFormat: "Moedas em jogo: %d", Coins: "Moedas", Prizes: "Prêmios",
-		CodeLabel: "Código da campanha", InviteCodeLabel: "Seu código de convite", CodeHint: "No app, toque em Escanear QR e depois em Digitar um código.",
+		CodeLabel: "Código da campanha", InviteCodeLabel: "Seu código de convite", CodeHint: "No app, toque em Ler QR e depois em Digitar um código.",
 		Terms: "Termos", Privacy: "Privacidade", DeleteAccount: "Excluir conta", Updated: "Atualizado em janeiro de 2027",
 	},
 }

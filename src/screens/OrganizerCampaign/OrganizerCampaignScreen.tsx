@@ -5,6 +5,7 @@ import {
   useOrganizerCampaignQuery,
   useRefetchOrganizerCampaign,
 } from '../../api/organizerCampaigns';
+import type { Campaign } from '../../api/types';
 import {
   Header,
   IconButton,
@@ -35,10 +36,26 @@ export function OrganizerCampaignScreen({
   const [isSharing, setIsSharing] = useState(false);
   const campaign = query.data;
   const hasOwnList = section === 'drops';
+  const isChecklist = section === 'overview' && campaign?.status === 'draft';
 
   function selectSection(value: Section) {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
     setSection(value);
+  }
+
+  function renderSection(loaded: Campaign) {
+    switch (section) {
+      case 'overview':
+        return (
+          <SummarySection campaign={loaded} onSelectSection={selectSection} />
+        );
+      case 'drops':
+        return <DropsSection campaign={loaded} />;
+      case 'rewards':
+        return <RewardsSection campaign={loaded} />;
+      case 'team':
+        return <TeamSection campaign={loaded} />;
+    }
   }
 
   const header = (
@@ -84,23 +101,11 @@ export function OrganizerCampaignScreen({
       contentStyle={!hasOwnList && styles.content}
       onRefresh={refetchCampaign}
     >
-      {campaign && hasOwnList ? (
-        <DropsSection campaign={campaign} />
+      {/* Every section but the checklist shows its own offline notice. */}
+      {campaign && !isChecklist ? (
+        renderSection(campaign)
       ) : (
-        <QueryState query={query}>
-          {loaded => (
-            <>
-              {section === 'overview' && (
-                <SummarySection
-                  campaign={loaded}
-                  onSelectSection={selectSection}
-                />
-              )}
-              {section === 'rewards' && <RewardsSection campaign={loaded} />}
-              {section === 'team' && <TeamSection campaign={loaded} />}
-            </>
-          )}
-        </QueryState>
+        <QueryState query={query}>{renderSection}</QueryState>
       )}
       {campaign && isSharing && (
         <ShareSheet campaign={campaign} onClose={() => setIsSharing(false)} />
