@@ -1,4 +1,4 @@
-import { renderHookWithProviders } from '../testing/renderWithProviders';
+import { renderHookWithProviders } from '../__tests__/renderWithProviders';
 import { ApiError, NetworkError, RequestAbortedError } from './errors';
 import type { ErrorCode } from './types';
 import { useIdempotentRequest } from './useIdempotentRequest';
