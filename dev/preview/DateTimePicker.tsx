@@ -16,7 +16,7 @@ function parseInputValue(value: string, timeZone: string) {
 }
 
 export function DateTimePicker(props: DateTimePickerProps) {
-  const { minimumDate, timeZone } = props;
+  const { timeZone } = props;
   const [value, setValue] = useState(
     formatInputValue(props.initialValue, timeZone),
   );
@@ -33,7 +33,6 @@ export function DateTimePicker(props: DateTimePickerProps) {
             type="datetime-local"
             required
             value={value}
-            min={minimumDate && formatInputValue(minimumDate, timeZone)}
             onChange={event => setValue(event.target.value)}
           />
         </label>

@@ -50,7 +50,6 @@ export * from './Skeleton';
 export * from './SliderField';
 export * from './StepIndicator';
 export * from './StockMeter';
-export * from './SwitchRow';
 export * from './Text';
 export * from './TextField';
 export * from './Toast';

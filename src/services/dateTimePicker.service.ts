@@ -4,7 +4,6 @@
  */
 export interface DateTimePickerProps {
   initialValue: Date;
-  minimumDate?: Date;
   /** IANA time zone in which the date and time are shown and entered. */
   timeZone: string;
   /** BCP 47 tag. Android's dialogs follow the system language instead. */

@@ -16,7 +16,6 @@ export function DateTimeDialogs(props: DateTimePickerProps) {
     DateTimePickerAndroid.open({
       mode,
       value: selectedDate ?? props.initialValue,
-      minimumDate: props.minimumDate,
       timeZoneName: props.timeZone,
       is24Hour: uses24HourClock(),
       positiveButton: { label: props.confirmLabel },

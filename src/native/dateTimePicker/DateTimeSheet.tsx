@@ -25,7 +25,6 @@ export function DateTimeSheet(props: DateTimePickerProps) {
         mode="datetime"
         display="inline"
         value={value}
-        minimumDate={props.minimumDate}
         timeZoneName={props.timeZone}
         locale={props.localeTag}
         themeVariant={props.colorScheme}

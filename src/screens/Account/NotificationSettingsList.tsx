@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Banner, ListGroup, SwitchRow, Text } from '../../components';
+import { Banner, ListGroup, Text } from '../../components';
 import { usePermission } from '../../services/usePermission';
 import { usePreferences } from '../../stores/StoresContext';
 import { useSettings } from '../../stores/useSettings';
+import { SwitchRow } from './SwitchRow';
 
 const TOPICS = [
   { name: 'friendJoined', icon: 'people-outline' },

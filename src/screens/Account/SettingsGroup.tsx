@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ListGroup, ListRow, Sheet, SwitchRow } from '../../components';
+import { ListGroup, ListRow, Sheet } from '../../components';
 import { languages } from '../../libs/i18n';
 import { usePreferences } from '../../stores/StoresContext';
 import { useSettings } from '../../stores/useSettings';
 import { NotificationSettingsList } from './NotificationSettingsList';
+import { SwitchRow } from './SwitchRow';
 
 export function SettingsGroup() {
   const { t } = useTranslation('account');

@@ -3,9 +3,8 @@ import Animated, {
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
-import { fixedColors, radii, useTheme } from '../libs/theme';
-import { ListRow, type ListRowProps } from './ListRow';
-import { Touchable } from './Touchable';
+import { ListRow, Touchable, type ListRowProps } from '../../components';
+import { fixedColors, radii, useTheme } from '../../libs/theme';
 
 const THUMB_TRAVEL = 20;
 

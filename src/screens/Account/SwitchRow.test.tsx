@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { SwitchRow } from './SwitchRow';
-import { renderComponent } from './__tests__/renderComponent';
+import { renderComponent } from '../../components/__tests__/renderComponent';
 
 it('reports the opposite value when pressed', () => {
   const onChange = jest.fn();
