@@ -67,7 +67,7 @@ test('the report is shared as a Portuguese PDF from an English app', async ({
 test('a dismissed flag leaves the list', async ({ page, openCampaign }) => {
   await openCampaign(await createFlaggedWinner());
   await page.getByRole('button', { name: 'Flagged players 1' }).click();
-  await expect(page.getByText(/1\.8 km apart in 12 seconds/)).toBeVisible();
+  await expect(page.getByText(/1\.8\skm apart in 12 seconds/)).toBeVisible();
 
   await getButton(page, 'Dismiss: Marta Silva').click();
 

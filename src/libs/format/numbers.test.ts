@@ -3,19 +3,19 @@ import { createNumberFormatters } from './numbers';
 const format = createNumberFormatters('en-US');
 
 it.each([
-  [24.4, '24 m'],
-  [999.6, '1 km'],
-  [1240, '1.2 km'],
-  [7_950_400, '7,950 km'],
+  [24.4, '24\u00a0m'],
+  [999.6, '1\u00a0km'],
+  [1240, '1.2\u00a0km'],
+  [7_950_400, '7,950\u00a0km'],
 ])('formats %d meters as %s', (meters, expected) => {
   expect(format.formatDistance(meters)).toBe(expected);
 });
 
 it.each([
-  [1, '1 KB'],
-  [300 * 2 ** 10, '300 KB'],
-  [2 ** 20 - 1, '1 MB'],
-  [30 * 2 ** 20, '30 MB'],
+  [1, '1\u00a0KB'],
+  [300 * 2 ** 10, '300\u00a0KB'],
+  [2 ** 20 - 1, '1\u00a0MB'],
+  [30 * 2 ** 20, '30\u00a0MB'],
 ])('formats %d bytes as %s', (byteCount, expected) => {
   expect(format.formatBytes(byteCount)).toBe(expected);
 });
@@ -29,5 +29,7 @@ it.each([
 });
 
 it('uses the decimal separator of the device region', () => {
-  expect(createNumberFormatters('pt-BR').formatDistance(1240)).toBe('1,2 km');
+  expect(createNumberFormatters('pt-BR').formatDistance(1240)).toBe(
+    '1,2\u00a0km',
+  );
 });

@@ -22,19 +22,20 @@ export function createNumberFormatters(deviceLocale: string) {
     return `${formatNumber(getWholePercent(fraction))}%`;
   }
 
+  /** A no-break space keeps the unit on the number’s line. */
   function formatDistance(meters: number): string {
     if (Math.round(meters) < METERS_PER_KILOMETER) {
-      return `${formatNumber(meters)} m`;
+      return `${formatNumber(meters)}\u00a0m`;
     }
     const kilometers = meters / METERS_PER_KILOMETER;
-    return `${formatNumber(kilometers, kilometers < 100 ? 1 : 0)} km`;
+    return `${formatNumber(kilometers, kilometers < 100 ? 1 : 0)}\u00a0km`;
   }
 
   function formatBytes(byteCount: number): string {
     const kilobytes = Math.ceil(byteCount / BYTES_PER_KILOBYTE);
     return kilobytes < 1000
-      ? `${formatNumber(kilobytes)} KB`
-      : `${formatNumber(byteCount / BYTES_PER_MEGABYTE, 1)} MB`;
+      ? `${formatNumber(kilobytes)}\u00a0KB`
+      : `${formatNumber(byteCount / BYTES_PER_MEGABYTE, 1)}\u00a0MB`;
   }
 
   return { formatNumber, formatPercent, formatDistance, formatBytes };

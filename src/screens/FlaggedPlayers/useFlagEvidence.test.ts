@@ -13,11 +13,11 @@ const FLAG = {
 test.each([
   [
     { kind: 'impossible_travel', distanceM: 900, durationS: 0.2 },
-    '900 m apart in 1 second,',
+    '900\u00a0m apart in 1 second,',
   ],
   [
     { kind: 'impossible_travel', distanceM: 42_000, durationS: 300 },
-    '42 km apart in 5 min,',
+    '42\u00a0km apart in 5 min,',
   ],
   [{ kind: 'referral_burst', idleInviteeCount: 7 }, '7 people joined'],
 ] as const)('describes %j', async (evidence, expected) => {
