@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Marker, type MapMarker } from 'react-native-maps';
-import { fixedColors, palettes, typography } from '../../libs/theme';
+import { fixedColors, typography } from '../../libs/theme';
 import { CENTER_ANCHOR } from './markerImages';
 
 const DIAMETER = 44;
@@ -60,8 +60,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: DIAMETER / 2,
     borderWidth: 2,
-    borderColor: fixedColors.white,
-    backgroundColor: palettes.dark.accent,
+    borderColor: fixedColors.charcoal,
+    backgroundColor: fixedColors.white,
   },
-  count: { ...typography.subheadStrong, color: palettes.dark.onAccent },
+  count: { ...typography.subheadStrong, color: fixedColors.charcoal },
 });

@@ -142,6 +142,16 @@ it('points to the nearest unfinished drop', async () => {
   ).toBeOnTheScreen();
 });
 
+it('starts a drop in range with one tap on its card', async () => {
+  await renderHunt();
+
+  await pressButton(/^In range · Collectible/);
+
+  expect(
+    await screen.findByRole('button', { name: 'Collect' }),
+  ).toBeOnTheScreen();
+});
+
 it('lists the drops by distance, finished ones last, when there is no Maps key', async () => {
   await renderHunt({
     device: { hasMapsKey: false },

@@ -15,6 +15,7 @@ import { radii, shadows, spacing, useTheme } from '../../libs/theme';
 import { DropStatusLine } from './DropStatusLine';
 import { getPinState } from './dropStatus';
 import type { Hunt } from './useHunt';
+import { useStartDrop } from './useStartDrop';
 
 interface DropSheetProps {
   hunt: Hunt;
@@ -31,14 +32,7 @@ function DropAction({
   const { t } = useTranslation('map');
   const navigation = useNavigation();
   const status = hunt.getStatus(drop);
-  const fix = hunt.getInRangeFix(drop);
-
-  function startDrop() {
-    if (fix) {
-      onClose();
-      navigation.navigate('Drop', { drop, fix });
-    }
-  }
+  const startDrop = useStartDrop(hunt, drop);
 
   if (getPinState(status) !== 'done') {
     return (
@@ -46,7 +40,10 @@ function DropAction({
         label={t('play')}
         icon="play"
         disabled={status !== 'inRange'}
-        onPress={startDrop}
+        onPress={() => {
+          onClose();
+          startDrop();
+        }}
       />
     );
   }

@@ -123,7 +123,7 @@ export function MapLayout({
               <NextDropCard
                 hunt={hunt}
                 drop={nextDrop}
-                onPress={() => onSelect(nextDrop.id)}
+                onSelect={() => onSelect(nextDrop.id)}
               />
             )}
           </View>

@@ -5,18 +5,21 @@ import { Card, Icon, Text } from '../../components';
 import { radii, sizes, spacing, useTheme } from '../../libs/theme';
 import { useCourse } from './useCourse';
 import type { Hunt } from './useHunt';
+import { useStartDrop } from './useStartDrop';
 
 interface NextDropCardProps {
   hunt: Hunt;
   drop: Drop;
-  onPress(): void;
+  /** Not called while the drop is in range: the card then starts it. */
+  onSelect(): void;
 }
 
 /** Answers "where next?". North is always up on the map, so the arrow needs no compass. */
-export function NextDropCard({ hunt, drop, onPress }: NextDropCardProps) {
+export function NextDropCard({ hunt, drop, onSelect }: NextDropCardProps) {
   const { t } = useTranslation(['map', 'common']);
   const { colors } = useTheme();
   const course = useCourse(hunt.location.fix, drop);
+  const startDrop = useStartDrop(hunt, drop);
   if (!course) {
     return null;
   }
@@ -35,7 +38,7 @@ export function NextDropCard({ hunt, drop, onPress }: NextDropCardProps) {
     <Card
       floating
       aria-label={t('next.label', { caption, title: drop.title, ...course })}
-      onPress={onPress}
+      onPress={isInRange ? startDrop : onSelect}
       style={styles.card}
     >
       <View style={[styles.disc, discStyle]}>
