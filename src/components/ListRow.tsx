@@ -4,6 +4,7 @@ import { sizes, spacing } from '../libs/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useHasLargeFont } from './useHasLargeFont';
 
 export interface ListRowProps {
   title: string;
@@ -44,6 +45,7 @@ export function ListRow({
   disabled,
   selected,
 }: ListRowProps) {
+  const hasLargeFont = useHasLargeFont();
   const rowStyle = [styles.row, disabled && styles.disabled];
   const content = (
     <>
@@ -58,8 +60,11 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {value && hasLargeFont ? (
+          <Text color="textSecondary">{value}</Text>
+        ) : null}
       </View>
-      {value ? (
+      {value && !hasLargeFont ? (
         <Text
           color="textSecondary"
           align="right"

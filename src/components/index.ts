@@ -58,5 +58,6 @@ export * from './useAnnouncement';
 export * from './useAsyncAction';
 export * from './useCopyText';
 export * from './useErrorToast';
+export * from './useHasLargeFont';
 export * from './useOpenLegalPage';
 export * from './useRefreshControl';

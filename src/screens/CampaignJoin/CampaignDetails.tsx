@@ -18,7 +18,7 @@ import { JoinNotice } from './JoinNotice';
 import { OfficialRules } from './OfficialRules';
 import { RewardCarousel } from './RewardCarousel';
 
-const COVER_HEIGHT = 196;
+const COVER_HEIGHT = 152;
 
 export function CampaignDetails(context: JoinContext) {
   const { campaign } = context;

@@ -46,6 +46,8 @@ export function RewardCarousel({ campaignId }: { campaignId: string }) {
       <SectionTitle title={t('prizes')} />
       <FlatList
         horizontal
+        // A keyboard can scroll the list only if it takes focus, as its tiles do not.
+        tabIndex={0}
         data={[...rewards].reverse()}
         renderItem={({ item }) => <RewardTile reward={item} />}
         showsHorizontalScrollIndicator={false}

@@ -75,7 +75,19 @@ export function ClaimSheet({ reward, membership, onClose }: ClaimSheetProps) {
   );
 
   return (
-    <Sheet visible title={t('claim.title')} onClose={onClose} footer={footer}>
+    <Sheet
+      visible
+      title={t(isRefused ? 'claim.refusedTitle' : 'claim.title')}
+      onClose={onClose}
+      footer={footer}
+    >
+      {error && <Banner tone="danger" message={describeError()} />}
+      {!isOnline && (
+        <Banner
+          icon="cloud-offline-outline"
+          message={t('claim.needsConnection')}
+        />
+      )}
       <Card>
         <PrizeSummary prize={reward} subtitle={campaign.name} />
       </Card>
@@ -98,13 +110,6 @@ export function ClaimSheet({ reward, membership, onClose }: ClaimSheetProps) {
             />
           ) : null}
         </View>
-      )}
-      {error && <Banner tone="danger" message={describeError()} />}
-      {!isOnline && (
-        <Banner
-          icon="cloud-offline-outline"
-          message={t('claim.needsConnection')}
-        />
       )}
     </Sheet>
   );

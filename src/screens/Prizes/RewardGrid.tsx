@@ -1,15 +1,12 @@
 import { Children, type PropsWithChildren } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Skeleton } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import { Skeleton, useHasLargeFont } from '../../components';
 import { radii, spacing } from '../../libs/theme';
 
-/** Above this font scale, a card's texts need the full width. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 const CELL_PADDING = spacing.md / 2;
 
 export function RewardGrid({ children }: PropsWithChildren) {
-  const { fontScale } = useWindowDimensions();
-  const width = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '50%';
+  const width = useHasLargeFont() ? '100%' : '50%';
   return (
     <View style={styles.grid}>
       {Children.map(children, child => (

@@ -26,6 +26,7 @@ export const prizes = {
   },
   claim: {
     title: 'Claim this prize?',
+    refusedTitle: 'Prize not claimed',
     confirm_one: 'Claim for {{count, number}} coin',
     confirm_other: 'Claim for {{count, number}} coins',
     remainingBalance_one: 'You’ll have {{count, number}} coin left',

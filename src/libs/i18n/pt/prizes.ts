@@ -30,6 +30,7 @@ export const prizes = {
   },
   claim: {
     title: 'Resgatar este prêmio?',
+    refusedTitle: 'Prêmio não resgatado',
     confirm_zero: 'Resgatar de graça',
     confirm_one: 'Resgatar por {{count, number}} moeda',
     confirm_many: 'Resgatar por {{count, number}} de moedas',
