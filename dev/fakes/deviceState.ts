@@ -25,6 +25,8 @@ export interface DeviceSettings {
   arTrackingState: ArTrackingState;
   isModelInView: boolean;
   hasCamera: boolean;
+  /** Doubles the size of all text in the browser preview. */
+  hasLargeFont: boolean;
   /** Read at launch. */
   hasMapsKey: boolean;
   /** Text of the QR code in front of the camera; an active scanner consumes it. */
@@ -87,6 +89,7 @@ export const DEFAULT_SETTINGS: DeviceSettings = {
   arTrackingState: 'tracking',
   isModelInView: true,
   hasCamera: true,
+  hasLargeFont: false,
   hasMapsKey: true,
   qrCodeText: null,
   identityEmail: 'fan@identity.test',

@@ -23,6 +23,11 @@ export function DeviceSection({ device }: PreviewControls) {
         <SettingSwitch device={device} name="hasCamera" label="Camera works" />
         <SettingSwitch
           device={device}
+          name="hasLargeFont"
+          label="Font at 200%"
+        />
+        <SettingSwitch
+          device={device}
           name="isArSupported"
           label="AR supported"
         />

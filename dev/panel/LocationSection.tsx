@@ -6,6 +6,8 @@ import { Section, SettingSwitch, Switch } from './fields';
 import { useWalk } from './useWalk';
 
 const STEP_M = 20;
+/** A walk ends beside the pin, inside the smallest drop radius. */
+const ARRIVAL_OFFSET = { northM: -8 };
 const STEP_OFFSETS = {
   North: { northM: STEP_M },
   South: { northM: -STEP_M },
@@ -25,7 +27,12 @@ export function LocationSection({ device, mapStore }: PreviewControls) {
         value=""
         disabled={pins.length === 0}
         onChange={event =>
-          walkTo(pins.find(pin => pin.id === event.target.value))
+          walkTo(
+            offsetPosition(
+              pins.find(pin => pin.id === event.target.value)!,
+              ARRIVAL_OFFSET,
+            ),
+          )
         }
       >
         <option value="">

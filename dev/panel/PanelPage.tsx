@@ -58,12 +58,16 @@ export function PanelPage() {
         </header>
         {controls && (
           <div className="sections">
-            <LoginsSection onSessionChange={restartApp} />
-            <LocationSection {...controls} />
-            <LinksSection {...controls} />
-            <DeviceSection {...controls} />
-            <MailboxSection {...controls} />
-            <ActivitySection {...controls} />
+            <div>
+              <LoginsSection onSessionChange={restartApp} />
+              <LocationSection {...controls} />
+              <LinksSection {...controls} />
+              <MailboxSection {...controls} />
+            </div>
+            <div>
+              <DeviceSection {...controls} />
+              <ActivitySection {...controls} />
+            </div>
           </div>
         )}
       </aside>

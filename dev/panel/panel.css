@@ -82,7 +82,8 @@ body {
   }
 
   .sections {
-    columns: 270px;
+    display: grid;
+    grid-template-columns: repeat(auto-fit, minmax(270px, 1fr));
     column-gap: 12px;
   }
 

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useStore } from 'zustand';
 import { App } from '../../src/App';
 import { device } from './device';
 import { mapStore } from './map/mapStore';
@@ -10,6 +11,12 @@ import { SystemBars } from './SystemBars';
 const services = createPreviewServices();
 
 export function Phone() {
+  const hasLargeFont = useStore(device, state => state.hasLargeFont);
+
+  useEffect(() => {
+    document.body.classList.toggle('large-font', hasLargeFont);
+  }, [hasLargeFont]);
+
   useEffect(() => {
     window.preview = { device, mapStore };
     window.frameElement?.dispatchEvent(new Event(PREVIEW_READY_EVENT));

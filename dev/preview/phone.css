@@ -37,6 +37,11 @@ textarea {
   outline: none;
 }
 
+/* react-native-web sets dir="auto" on each outermost Text, icons included. */
+.large-font [dir='auto']:not(input, textarea, [style*='Ionicons']) {
+  zoom: 2;
+}
+
 /* A desktop browser resolves env(safe-area-inset-*) to 0. */
 [style*='safe-area-inset-top'] {
   padding: 47px 0 34px !important;
@@ -49,9 +54,7 @@ textarea {
   display: flex;
   justify-content: space-between;
   padding: 0 22px 0 38px;
-  color: white;
   font-weight: 600;
-  mix-blend-mode: difference;
   pointer-events: none;
 }
 
@@ -68,7 +71,7 @@ textarea {
   inset: auto calc(50% - 67px) 8px;
   height: 5px;
   border-radius: 3px;
-  background: white;
+  background: currentColor;
 }
 
 .date-time-picker {

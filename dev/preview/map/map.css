@@ -47,8 +47,8 @@
   z-index: 1;
   width: 44px;
   padding: 0;
-  border: 3px solid white;
-  background: #ff9500;
+  border: 2px solid #1a1a1a;
+  background: white;
   box-shadow: 0 2px 6px #0006;
   color: #1a1a1a;
   font: 700 16px Roboto;
