@@ -6,7 +6,10 @@ export default defineConfig<AppearanceOptions>({
   ...baseConfig,
   use: { ...baseConfig.use, deviceScaleFactor: 2 },
   projects: [
-    { name: 'dark-en', use: { theme: 'dark', language: 'en' } },
+    {
+      name: 'dark-en',
+      use: { theme: 'dark', language: 'en', isScanEnabled: true },
+    },
     { name: 'light-pt', use: { theme: 'light', language: 'pt' } },
     {
       name: 'narrow',
@@ -16,6 +19,11 @@ export default defineConfig<AppearanceOptions>({
         language: 'pt',
         viewport: { width: 320, height: 640 },
       },
+    },
+    {
+      name: 'large-font',
+      grep: /@main/,
+      use: { theme: 'light', language: 'pt', hasLargeFont: true },
     },
   ],
 });

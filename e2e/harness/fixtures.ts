@@ -3,6 +3,7 @@ import type { i18n } from 'i18next';
 import path from 'node:path';
 import { createI18n } from '../../src/libs/i18n/createI18n';
 import type { Language } from '../../src/libs/i18n/languages';
+import { expectNoAccessibilityViolations } from './accessibility';
 import type { Schemas } from './api';
 import { PROJECT_DIRECTORY } from './environment';
 import { Hunt } from './Hunt';
@@ -17,6 +18,10 @@ export interface AppearanceOptions {
   language: Language;
   /** The theme of signed-in users. */
   theme: Schemas['Theme'];
+  /** Shows each captured screen at a 200% font scale. */
+  hasLargeFont: boolean;
+  /** Runs an axe scan on each screen that a `@main` test captures. */
+  isScanEnabled: boolean;
 }
 
 interface Fixtures {
@@ -47,6 +52,8 @@ export function getScreenshotPath(name: string) {
 export const test = baseTest.extend<AppearanceOptions & Fixtures>({
   language: ['en', { option: true }],
   theme: ['dark', { option: true }],
+  hasLargeFont: [false, { option: true }],
+  isScanEnabled: [false, { option: true }],
 
   locale: ({ language }, provide) => provide(DEVICE_LOCALES[language]),
 
@@ -77,11 +84,23 @@ export const test = baseTest.extend<AppearanceOptions & Fixtures>({
     await Promise.all(pages.map(page => page.close()));
   },
 
-  captureScreen: ({ page: defaultPage }, provide) =>
+  captureScreen: (
+    { page: defaultPage, hasLargeFont, isScanEnabled },
+    provide,
+    { tags },
+  ) =>
     provide(async (name, page = defaultPage) => {
+      if (hasLargeFont) {
+        await page.evaluate(() =>
+          window.preview.device.update({ hasLargeFont: true }),
+        );
+      }
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       await page.screenshot({
         path: getScreenshotPath(name),
       });
+      if (isScanEnabled && tags.includes('@main')) {
+        await expectNoAccessibilityViolations(page, name);
+      }
     }),
 });

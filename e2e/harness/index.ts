@@ -1,5 +1,6 @@
 export { expect } from '@playwright/test';
 export { offsetPosition } from '../../dev/offsetPosition';
+export * from './accessibility';
 export * from './api';
 export * from './applications';
 export * from './assets';
