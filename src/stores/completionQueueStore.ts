@@ -4,7 +4,8 @@ import { createTaskQueue } from '../libs/createTaskQueue';
 import type { LocationFix } from '../services/location.service';
 import type { StorageService } from '../services/storage.service';
 
-const STORAGE_KEY = 'completionQueue';
+/** A new stored shape needs a new key, and a migration that reads this one. */
+const STORAGE_KEY = 'completionQueue.v1';
 
 interface CompletionKey {
   userId: string;
