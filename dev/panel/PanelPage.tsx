@@ -62,9 +62,9 @@ export function PanelPage() {
               <LoginsSection onSessionChange={restartApp} />
               <LocationSection {...controls} />
               <LinksSection {...controls} />
-              <MailboxSection {...controls} />
             </div>
             <div>
+              <MailboxSection {...controls} />
               <DeviceSection {...controls} />
               <ActivitySection {...controls} />
             </div>
