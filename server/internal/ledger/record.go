@@ -120,7 +120,7 @@ func newCompletionInput(membershipID uuid.UUID, completion model.Completion, now
 	return completionInput{
 		entryInput:  newEntryInput(membershipID, completion.CoinsAwarded, model.ReasonDrop, completion.ID, now),
 		DropID:      completion.DropID,
-		CompletedAt: completion.CompletedAt,
+		CompletedAt: completion.CompletedAt.UTC(), // PostgreSQL refuses offsets of 16 hours or more.
 		Lat:         completion.Lat,
 		Lng:         completion.Lng,
 		AccuracyM:   completion.AccuracyM,

@@ -1,8 +1,10 @@
 package ledger_test
 
 import (
+	"math"
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -61,5 +63,24 @@ func TestTwoInstancesSellSeveralRewardsOutExactly(t *testing.T) {
 
 	expected := map[int]int{http.StatusCreated: stock * rewardCount, http.StatusUnprocessableEntity: (playerCount - stock) * rewardCount}
 	assert.Equal(t, expected, actual)
+	server.RequireConsistentLedger()
+}
+
+// Inputs reach PostgreSQL as JSON, where it is stricter than the contract about some values.
+func TestExtremeValuesThatTheContractAdmitsAreStored(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	campaign := server.NewLiveCampaign()
+	player := campaign.NewPlayerWithCoins(100)
+	completedAt := server.Clock.Now().In(time.FixedZone("", 23*60*60))
+	server.Clock.Advance(time.Minute)
+
+	completion := player.Complete(campaign.Drop, apitest.Object{
+		"source": "queued", "completedAt": completedAt, "accuracyM": math.SmallestNonzeroFloat64,
+	})
+	claim := player.ClaimWithKey(campaign.AddReward(), `"\u0000'?@key🏆`)
+
+	assert.Equal(t, http.StatusCreated, completion.Status)
+	assert.Equal(t, http.StatusCreated, claim.Status)
 	server.RequireConsistentLedger()
 }
