@@ -38,6 +38,7 @@ CREATE TABLE player_flags (
     dismissed_at       timestamptz,
     UNIQUE (membership_id, kind)
 );
+CREATE INDEX ON player_flags (created_at, id) WHERE dismissed_at IS NULL;
 
 -- +goose Down
 DROP TABLE player_flags, drop_imports, staff_invitations, staff_members;

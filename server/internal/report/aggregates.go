@@ -18,8 +18,8 @@ func (o *Overview) loadPlayers(tx *gorm.DB) error {
 		SELECT
 			(SELECT count(*) FROM memberships WHERE campaign_id = @id) AS player_count,
 			(SELECT count(*) FROM referrals WHERE campaign_id = @id AND status = 'joined') AS invited_player_count,
-			(SELECT count(DISTINCT membership_id) FROM player_flags JOIN memberships ON memberships.id = membership_id
-			 WHERE campaign_id = @id AND dismissed_at IS NULL AND user_id IS NOT NULL) AS flagged_player_count`
+			(SELECT count(DISTINCT membership_id) FROM player_flags
+			 WHERE dismissed_at IS NULL AND (SELECT campaign_id FROM memberships WHERE id = membership_id) = @id) AS flagged_player_count`
 	return tx.Raw(query, sql.Named("id", o.Campaign.ID)).Scan(&o.PlayerTotals).Error
 }
 
@@ -93,9 +93,9 @@ func (o *Overview) loadDrops(tx *gorm.DB, countsByDrop map[uuid.UUID]int) error 
 
 func (o *Overview) loadRewards(tx *gorm.DB) error {
 	const query = `
-		SELECT id AS reward_id, title, stock, claimed AS claim_count,
-			(SELECT count(*) FROM redemptions WHERE reward_id = rewards.id AND status = 'fulfilled') AS fulfilment_count
-		FROM rewards WHERE campaign_id = ? ORDER BY claimed DESC, title, id`
+		SELECT rewards.id AS reward_id, rewards.title, stock, claimed AS claim_count, count(redemptions.id) AS fulfilment_count
+		FROM rewards LEFT JOIN redemptions ON reward_id = rewards.id AND status = 'fulfilled'
+		WHERE campaign_id = ? GROUP BY rewards.id ORDER BY claimed DESC, rewards.title, rewards.id`
 	if err := tx.Raw(query, o.Campaign.ID).Scan(&o.Rewards).Error; err != nil {
 		return err
 	}
