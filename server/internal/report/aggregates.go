@@ -19,7 +19,7 @@ func (o *Overview) loadPlayers(tx *gorm.DB) error {
 			(SELECT count(*) FROM memberships WHERE campaign_id = @id) AS player_count,
 			(SELECT count(*) FROM referrals WHERE campaign_id = @id AND status = 'joined') AS invited_player_count,
 			(SELECT count(DISTINCT membership_id) FROM player_flags
-			 WHERE dismissed_at IS NULL AND (SELECT campaign_id FROM memberships WHERE id = membership_id) = @id) AS flagged_player_count`
+			 WHERE dismissed_at IS NULL AND (SELECT campaign_id FROM memberships WHERE id = membership_id AND user_id IS NOT NULL) = @id) AS flagged_player_count`
 	return tx.Raw(query, sql.Named("id", o.Campaign.ID)).Scan(&o.PlayerTotals).Error
 }
 
