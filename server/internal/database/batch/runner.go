@@ -9,21 +9,18 @@ import (
 	"gorm.io/gorm"
 )
 
-const (
-	// maxRunningBatches lets one batch execute while another waits for its commit.
-	maxRunningBatches = 2
-	maxInputsPerBatch = 100
-)
+const maxInputsPerBatch = 100
 
 var errPanicked = errors.New("the request that ran the batch panicked")
 
-// Runner merges simultaneous calls of a Query. A call waits only while maxRunningBatches are
-// running, so an idle server adds no delay. Nothing is cached: a statement starts after each of
-// its calls has arrived.
+// Runner merges simultaneous calls of a Query. It runs one batch at a time, and the calls that arrive
+// meanwhile form the next, so an idle server adds no delay. Nothing is cached: a statement starts
+// after each of its calls has arrived.
 type Runner[Input, Output any] struct {
 	db    *gorm.DB
 	query Query[Input, Output]
-	slots *semaphore.Weighted
+	// runLock is a mutex whose wait ends with a context.
+	runLock *semaphore.Weighted
 
 	mutex sync.Mutex
 	// open is the batch that new calls join, or nil.
@@ -40,7 +37,7 @@ type pendingBatch[Input, Output any] struct {
 
 // NewRunner returns a Runner that executes query on db, outside any transaction.
 func NewRunner[Input, Output any](db *gorm.DB, query Query[Input, Output]) *Runner[Input, Output] {
-	return &Runner[Input, Output]{db: db, query: query, slots: semaphore.NewWeighted(maxRunningBatches)}
+	return &Runner[Input, Output]{db: db, query: query, runLock: semaphore.NewWeighted(1)}
 }
 
 // Run returns the output for input, or nil if there is none. An error concerns the whole batch,
@@ -74,13 +71,13 @@ func (r *Runner[Input, Output]) join(input Input) (joined *pendingBatch[Input, O
 
 func (r *Runner[Input, Output]) execute(ctx context.Context, pending *pendingBatch[Input, Output]) {
 	defer close(pending.done)
-	err := r.slots.Acquire(ctx, 1)
+	err := r.runLock.Acquire(ctx, 1)
 	r.seal(pending)
 	if err != nil {
 		pending.err = err
 		return
 	}
-	defer r.slots.Release(1)
+	defer r.runLock.Release(1)
 	pending.outputs, pending.err = r.query.Run(r.db.WithContext(ctx), pending.inputs...)
 }
 
