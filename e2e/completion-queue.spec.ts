@@ -2,8 +2,7 @@ import {
   discardNextResponse,
   expect,
   fetchCoinBalance,
-  offsetPosition,
-  readData,
+  getTimeInDays,
   test,
 } from './harness';
 
@@ -58,10 +57,14 @@ test('a rejected completion is reported and does not block the next one', async 
   await phone.moveTo(secondDrop);
   await hunt.collect(secondDrop);
   await hunt.returnToMap();
-  await readData(
-    campaign.organizer.client.PATCH('/organizer/drops/{id}', {
-      params: { path: { id: drop.id } },
-      body: offsetPosition(drop, { northM: 300 }),
+  // The first completion arrives as if it had waited for two days.
+  await page.route(`**/drops/${drop.id}/complete`, route =>
+    route.continue({
+      postData: {
+        ...route.request().postDataJSON(),
+        source: 'queued',
+        completedAt: getTimeInDays(-2),
+      },
     }),
   );
 
