@@ -1,8 +1,8 @@
 import {
+  backdateCompletion,
   discardNextResponse,
   expect,
   fetchCoinBalance,
-  getTimeInDays,
   test,
 } from './harness';
 
@@ -57,16 +57,7 @@ test('a rejected completion is reported and does not block the next one', async 
   await phone.moveTo(secondDrop);
   await hunt.collect(secondDrop);
   await hunt.returnToMap();
-  // The first completion arrives as if it had waited for two days.
-  await page.route(`**/drops/${drop.id}/complete`, route =>
-    route.continue({
-      postData: {
-        ...route.request().postDataJSON(),
-        source: 'queued',
-        completedAt: getTimeInDays(-2),
-      },
-    }),
-  );
+  await backdateCompletion(page, drop.id);
 
   await phone.updateDevice({ isOnline: true });
 

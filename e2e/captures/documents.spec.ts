@@ -12,7 +12,11 @@ import {
 import { createIllustratedCampaign } from './illustratedCampaign';
 import { createPlayedCampaign } from './playedCampaign';
 
-test.use({ colorScheme: ({ theme }, provide) => provide(theme) });
+// The font scale is a setting of the fake phone, which these pages do not run in.
+test.use({
+  colorScheme: ({ theme }, provide) => provide(theme),
+  hasLargeFont: false,
+});
 
 test('Web pages', { tag: '@main' }, async ({ page, captureScreen }) => {
   const campaign = await createIllustratedCampaign();

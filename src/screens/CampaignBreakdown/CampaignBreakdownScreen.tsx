@@ -52,6 +52,7 @@ export function CampaignBreakdownScreen({ route, navigation }: Props) {
       <QueryState query={query} inset>
         {overview => (
           <ScreenList
+            tabIndex={0}
             data={buildRows(list, overview)}
             renderItem={({ item }) => item.element}
             onRefresh={query.refetch}
